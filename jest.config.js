@@ -1,0 +1,4 @@
+module.exports = {
+  testTimeout: 60_000,
+  projects: [{ displayName: 'domain', roots: ['<rootDir>/packages', '<rootDir>/scripts'] }],
+};
