@@ -1,0 +1,11 @@
+/** Scheduling data of one request. Pass the same object with each of the request's tasks. */
+export interface TaskContext {
+  /** Aborts when the client has disconnected or `deadline` has passed. */
+  signal: AbortSignal;
+  /** Milliseconds since the epoch. */
+  receivedAt: number;
+  /** Milliseconds since the epoch. */
+  deadline: number;
+  /** Approximate worker time of the whole request, which decides priority and admission. */
+  estimatedMs: number;
+}
