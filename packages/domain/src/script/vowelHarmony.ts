@@ -1,0 +1,64 @@
+/** The instrumental ending is front after any stem (жолымен), so it shows no harmony. */
+const INSTRUMENTAL_ENDING = /[мбп]ен$/;
+
+const VELAR_BEFORE = /[қғкг]$/;
+const VELAR_AFTER = /^[^аеоұыу]*?([қғкг])/;
+
+/** Spellings that native words lack, in skeleton letters. */
+const LOANWORD_PATTERN = new RegExp(
+  [
+    '[вфч]',
+    '^[^аеоұыйу]{2}', // initial consonant cluster
+    '[аеоұыйу].*о', // о after the first syllable
+    '[аео][аео]', // adjacent vowels
+    '[аео].*[^аеоұыйу]й(?![дтмс]ы|ы)', // и after the first syllable, except in verbs (ериді)
+    '[^аеоұыйулмнңр][^аеоұыйу](?![аеоұыйу])', // obstruent cluster in one syllable
+    '[кпст][рлн]|[бгд](?![аеоұыйу])',
+    '^г',
+  ].join('|'),
+);
+
+export function hasLoanwordSpelling(skeleton: string): boolean {
+  return LOANWORD_PATTERN.test(skeleton);
+}
+
+/** The word around a skeleton letter. */
+export interface LetterContext {
+  /** The Cyrillic spelling chosen for the preceding letters. */
+  before: string;
+  /** The skeleton of the following letters. */
+  after: string;
+  hasHamza: boolean;
+  isLoanword: boolean;
+}
+
+/** Whether the skeleton letter `vowel` (а, о, ұ or ы) stands for its front counterpart. */
+export function isFrontVowel(vowel: string, context: LetterContext): boolean {
+  const isFirstVowel = !/[аәеоөұүыіэяё]/.test(context.before);
+  if (isFirstVowel && context.hasHamza) return true;
+  if (vowel === 'ұ' || vowel === 'ы') return isFrontCloseVowel(context, isFirstVowel);
+  // ә and ө are rare after the first syllable and absent from Russian loanwords.
+  return isFirstVowel && !context.isLoanword && isFrontOpenVowel(context);
+}
+
+function isFrontOpenVowel({ before, after }: LetterContext): boolean {
+  const rest = after.replace(INSTRUMENTAL_ENDING, '').replace(/хана.*/, '');
+  if (/[қғхиую]/.test(before) || /[ақғ]/.test(rest)) return false;
+  return /[кге]/.test(before + rest);
+}
+
+function isFrontCloseVowel({ before, after }: LetterContext, isFirstVowel: boolean): boolean {
+  const rest = after.replace(INSTRUMENTAL_ENDING, '');
+  const velar = VELAR_BEFORE.exec(before)?.[0] ?? VELAR_AFTER.exec(rest)?.[1];
+  if (velar) return velar === 'к' || velar === 'г';
+  if (/[әөүі][^аоұыяиую]*$/.test(before)) return true;
+  const nextMarker = /[аоқғекг]/.exec(rest)?.[0];
+  if (nextMarker) return 'екг'.includes(nextMarker);
+  return isFirstVowel ? /[кг][^ую]*$/.test(before) : endsInFrontSyllable(before);
+}
+
+/** Loanwords whose last vowel is и take front suffixes (аспиринді); verbs do not (оқиды). */
+function endsInFrontSyllable(spelling: string): boolean {
+  if (/[әеөүіэ][^аоұыяёқғ]*$/.test(spelling)) return true;
+  return /[^қғ]и(?:[^аоұыяёухқғ]{2,}|[бвзклнпрстф])$/.test(spelling);
+}
