@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 export const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 export const MIGRATION_DIRECTORY = join(SERVER_DIRECTORY, 'drizzle');
+export const ADAPTER_PATH = join(SERVER_DIRECTORY, 'adapter/translation.safetensors');
 
 /** `modulePath` is relative to src/ and has no extension. The build bundles every *Worker.ts. */
 export function resolveWorkerFile(modulePath: `${string}Worker`): string {

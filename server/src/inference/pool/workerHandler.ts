@@ -1,9 +1,13 @@
 import { ServiceError, type ErrorCode } from '../../serviceError';
 
 export interface WorkerOptions {
+  /** The engine's own subdirectory of MODEL_DIRECTORY. */
   modelDirectory: string;
   cacheDirectory: string;
   threadCount: number;
+  weightFormat: 'quantized' | 'float';
+  /** The low-rank adapter of the translation model, or null for the base model. */
+  adapterPath: string | null;
 }
 
 export type WorkerRequest<Task> = { options: WorkerOptions } | { task: Task };

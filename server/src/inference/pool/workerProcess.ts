@@ -1,3 +1,4 @@
+import { parse } from 'node:path';
 import { Tinypool } from 'tinypool';
 import { ServiceError } from '../../serviceError';
 import type { WorkerFailure, WorkerOptions, WorkerRequest, WorkerResponse } from './workerHandler';
@@ -22,6 +23,8 @@ export class WorkerProcess<Task, Result> {
       serialization: 'advanced',
       minThreads: 1,
       maxThreads: 1,
+      // Identifies the process in process listings.
+      argv: [parse(workerFile).name],
       env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
       execArgv: workerFile.endsWith('.ts') ? ['--import', 'tsx'] : [],
     });

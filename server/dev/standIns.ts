@@ -1,0 +1,36 @@
+import type { SpokenLanguage } from '@tildes/domain/languages';
+import type { Engines } from '../src/engines';
+import type { Engine } from '../src/inference/engine';
+import type { SpeechRecognizer } from '../src/inference/speech/speechRecognizer';
+import type { Hypothesis, TranslationTask } from '../src/inference/translation/translator';
+import { runTranscriptionTask } from '../src/transcription/transcriptionTask';
+
+export const STAND_IN_TRANSCRIPTS: Record<SpokenLanguage, string> = {
+  kk: 'Менің басым ауырып тұр.',
+  zh: '请坐。',
+  en: 'Please sit down.',
+  ru: 'Садитесь, пожалуйста.',
+};
+
+const recognizer: SpeechRecognizer = {
+  recognizeSpeech: async ({ language }) => STAND_IN_TRANSCRIPTS[language],
+};
+
+async function reverseSentences({ sentences }: TranslationTask): Promise<Hypothesis[][]> {
+  return sentences.map(({ text }) => {
+    if (text === 'FAIL') throw new Error('The stand-in translator fails on the text "FAIL".');
+    return [{ text: Array.from(text).reverse().join(''), isFinished: true, meanLogProbability: 0 }];
+  });
+}
+
+export function createStandInEngine<Task, Result>(
+  run: Engine<Task, Result>['run'],
+): Engine<Task, Result> {
+  return { model: 'stand-in', isReady: () => true, run, close: async () => {} };
+}
+
+/** Engines that need no model files and run in the calling process. Audio is really decoded. */
+export const STAND_IN_ENGINES: Engines = {
+  speech: createStandInEngine((task) => runTranscriptionTask(recognizer, task)),
+  translation: createStandInEngine(reverseSentences),
+};
