@@ -1,0 +1,67 @@
+import type { Value } from '../../onnx/graphBuilder';
+import { applySwooshR } from './activations';
+import { applyDepthwiseConvolution, countFrames, listFrameIndices } from './frameOperations';
+import { transposeMatrix } from './matrix';
+import type { NetworkBuilder } from './networkBuilder';
+
+/**
+ * The centred convolution has a learned gain for the first and the last `kernelSize` frames. Its
+ * table holds those two blocks of rows with one zero row between them, for all other frames.
+ */
+export interface EdgeRowIndices {
+  start: Value;
+  end: Value;
+}
+
+export function computeEdgeRowIndices(
+  network: NetworkBuilder,
+  frames: Value,
+  kernelSize: number,
+): EdgeRowIndices {
+  const frameIndices = listFrameIndices(network, frames);
+  const zeroRowIndex = network.addIntegers(kernelSize);
+  const rowCount = network.addIntegers(2 * kernelSize + 1);
+  const endOffset = network.sub(rowCount, countFrames(network, frames));
+  return {
+    start: network.addNode('Min', [frameIndices, zeroRowIndex]),
+    end: network.addNode('Max', [network.add(frameIndices, endOffset), zeroRowIndex]),
+  };
+}
+
+/** Returns [frameCount, channelCount] from the tensor `name` [2, channelCount, kernelSize]. */
+export function computeEdgeGain(
+  network: NetworkBuilder,
+  name: string,
+  rowIndices: EdgeRowIndices,
+): Value {
+  const [, channelCount, kernelSize] = network.getShape(name);
+  const scales = network.getValues(name);
+  const blockSize = channelCount * kernelSize;
+  const rows = new Float32Array(scales.length + channelCount);
+  rows.set(transposeMatrix(scales.subarray(0, blockSize), channelCount));
+  rows.set(transposeMatrix(scales.subarray(blockSize), channelCount), blockSize + channelCount);
+  const table = network.addConstant(rows, [2 * kernelSize + 1, channelCount]);
+  const startGain = network.gather(table, rowIndices.start);
+  return network.add(network.add(startGain, network.gather(table, rowIndices.end)), 1);
+}
+
+export function applyZipformerConvolution(
+  network: NetworkBuilder,
+  prefix: string,
+  frames: Value,
+  edgeRowIndices: EdgeRowIndices,
+): Value {
+  const [values, gate] = network.applySplitLinear(`${prefix}.in_proj`, frames, 2);
+  const gated = network.mul(values, network.sigmoid(gate));
+  const kernels = `${prefix}.depthwise_conv`;
+  const causal = applyDepthwiseConvolution(network, `${kernels}.causal_conv`, gated, 'causal');
+  const centered = applyDepthwiseConvolution(
+    network,
+    `${kernels}.chunkwise_conv`,
+    gated,
+    'centered',
+  );
+  const gain = computeEdgeGain(network, `${kernels}.chunkwise_conv_scale`, edgeRowIndices);
+  const mixed = network.add(causal, network.mul(centered, gain));
+  return network.applyLinear(`${prefix}.out_proj`, applySwooshR(network, mixed));
+}

@@ -1,0 +1,46 @@
+import type { SpokenLanguage } from '@tildes/domain/languages';
+
+import { searchTokens } from './beamSearch';
+import { computeFeatures } from './features';
+import { WINDOW_LENGTH } from './networks/voiceActivity';
+import { appendPadding } from './padding';
+import { findSegments } from './segmentation';
+import { loadSpeechModel } from './speechModel';
+import type { SpeechEngineOptions } from './speechModel';
+import type { SpeechRecognizer } from './speechRecognizer';
+import { decodeTokens, joinSegmentTexts } from './textAssembly';
+import { createTransducer } from './transducer';
+import type { RecognitionContext } from './transducer';
+import { loadVoiceActivityDetector } from './voiceActivityDetector';
+
+async function recognizeSegment(
+  context: RecognitionContext,
+  samples: Float32Array,
+): Promise<string> {
+  const transducer = await createTransducer(context, computeFeatures(appendPadding(samples)));
+  return decodeTokens(await searchTokens(transducer), context.model.pieces);
+}
+
+/** Loads all speech models. Recognition blocks the event loop, so call this in a worker process. */
+export async function loadSpeechEngine(options: SpeechEngineOptions): Promise<SpeechRecognizer> {
+  const detectVoiceActivity = await loadVoiceActivityDetector(options);
+  const englishRussianModel = await loadSpeechModel('en-ru-uk', options);
+  const languages: Record<SpokenLanguage, Omit<RecognitionContext, 'deadline'>> = {
+    kk: { model: await loadSpeechModel('kk-ky', options), languageIndex: 0 },
+    zh: { model: await loadSpeechModel('zh', options), languageIndex: 0 },
+    en: { model: englishRussianModel, languageIndex: 0 },
+    ru: { model: englishRussianModel, languageIndex: 1 },
+  };
+
+  return {
+    async recognizeSpeech({ samples, language, deadline }): Promise<string> {
+      const context = { ...languages[language], deadline };
+      const segmentTexts: string[] = [];
+      for (const { start, end } of findSegments(await detectVoiceActivity(samples))) {
+        const segment = samples.subarray(start * WINDOW_LENGTH, end * WINDOW_LENGTH);
+        segmentTexts.push(await recognizeSegment(context, segment));
+      }
+      return joinSegmentTexts(segmentTexts, language === 'zh' ? '' : ' ');
+    },
+  };
+}

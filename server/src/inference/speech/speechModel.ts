@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+import type { InferenceSession } from 'onnxruntime-node';
+
+import { openGraphCache } from '../onnx/graphCache';
+import type { GraphCache } from '../onnx/graphCache';
+import { createSession } from '../onnx/session';
+import { buildDecoder } from './networks/decoder';
+import { buildEncoder } from './networks/encoder';
+import { buildJoiner } from './networks/joiner';
+import { NETWORK_CODE_DIRECTORY, NetworkBuilder } from './networks/networkBuilder';
+import type { WeightFormat } from './networks/networkBuilder';
+import { readWeightFile, requireEntry } from './networks/weightFile';
+
+export interface SpeechEngineOptions {
+  /** The directory of the weight files, which may be read-only. */
+  modelDirectory: string;
+  cacheDirectory: string;
+  /** Threads for the encoder. The other networks are too small to gain from more than one. */
+  threadCount: number;
+  weightFormat?: WeightFormat;
+}
+
+export interface SpeechModel {
+  encoder: InferenceSession;
+  decoder: InferenceSession;
+  joiner: InferenceSession;
+  /** The number of previous tokens that the decoder reads. */
+  contextSize: number;
+  pieces: string[];
+}
+
+export function openSpeechGraphCache(
+  cacheDirectory: string,
+  weightPath: string,
+): Promise<GraphCache> {
+  return openGraphCache(cacheDirectory, [weightPath, NETWORK_CODE_DIRECTORY]);
+}
+
+export async function loadSpeechModel(
+  modelName: string,
+  { modelDirectory, cacheDirectory, threadCount, weightFormat = 'quantized' }: SpeechEngineOptions,
+): Promise<SpeechModel> {
+  const weightPath = join(modelDirectory, `${modelName}.tzf.gz`);
+  const cache = await openSpeechGraphCache(cacheDirectory, weightPath);
+  const weights = await readWeightFile(weightPath);
+  const getGraphPath = (networkName: string, buildNetwork: typeof buildEncoder): Promise<string> =>
+    cache.getGraphPath(`speech-${modelName}-${networkName}-${weightFormat}`, () =>
+      buildNetwork(new NetworkBuilder(weights, weightFormat)),
+    );
+  return {
+    encoder: await createSession(await getGraphPath('encoder', buildEncoder), threadCount),
+    decoder: await createSession(await getGraphPath('decoder', buildDecoder), 1),
+    joiner: await createSession(await getGraphPath('joiner', buildJoiner), 1),
+    contextSize: requireEntry(weights.integers, 'context'),
+    pieces: weights.pieces,
+  };
+}
