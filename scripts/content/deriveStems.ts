@@ -1,0 +1,73 @@
+import { capitalizeWord } from '@tildes/domain/script/convertScript';
+import { convertCyrillicToSkeleton } from '@tildes/domain/script/skeleton';
+import { addStem, createStemIndex, type StemIndex } from '@tildes/domain/script/stemIndex';
+import { isSuffixChain } from '@tildes/domain/script/suffixes';
+import { convertWordToArabic } from '@tildes/domain/script/wordToArabic';
+import { convertWordToCyrillic } from '@tildes/domain/script/wordToCyrillic';
+
+const WORD = /\p{Script=Cyrillic}+/gu;
+const WORD_INSIDE_SENTENCE = /(?<=[\p{L}\d,] )\p{Script=Cyrillic}+/gu;
+
+/** A shorter stem, cut from one word, would match too many others. */
+const MIN_TRUNCATED_STEM_LENGTH = 5;
+
+/** The lower-case words of `text`, shortest first. Of homographs, only the most frequent stays. */
+function listWords(text: string): string[] {
+  const counts = new Map<string, number>();
+  for (const word of text.toLowerCase().match(WORD) ?? [])
+    counts.set(word, (counts.get(word) ?? 0) + 1);
+  const wordsByFrequency = [...counts].sort(([, left], [, right]) => left - right);
+  const wordsByArabic = new Map(
+    wordsByFrequency.map(([word]) => [convertWordToArabic(word), word]),
+  );
+  // ъ and ь alone have no Arabic spelling.
+  wordsByArabic.delete('');
+  return [...wordsByArabic.values()].sort().sort((left, right) => left.length - right.length);
+}
+
+/** The lower-case form of each word that is capitalized inside a sentence and never lower-case. */
+function findNames(text: string): Set<string> {
+  const words = new Set(text.match(WORD));
+  const capitalizedWords = (text.match(WORD_INSIDE_SENTENCE) ?? []).filter((word) =>
+    /^\p{Lu}\p{Ll}{3}/u.test(word),
+  );
+  return new Set(
+    capitalizedWords.map((word) => word.toLowerCase()).filter((word) => !words.has(word)),
+  );
+}
+
+function survivesRoundTrip(word: string, index: StemIndex): boolean {
+  return convertWordToCyrillic(convertWordToArabic(word), index).toLowerCase() === word;
+}
+
+/** `word` without the suffixes that the rules spell correctly. */
+function truncateToStem(word: string): string {
+  for (let length = MIN_TRUNCATED_STEM_LENGTH; length < word.length; length++) {
+    const stem = word.slice(0, length);
+    const hasOnlySuffixes = isSuffixChain(convertCyrillicToSkeleton(word.slice(length)));
+    if (hasOnlySuffixes && survivesRoundTrip(word, createStemIndex([stem]))) return stem;
+  }
+  return word;
+}
+
+/**
+ * Returns the stems that `listedStems` lacks for every word of `text` to convert to Arabic script
+ * and back unchanged. Later stems take priority, so the order of the result matters.
+ */
+export function deriveStems(text: string, listedStems: string[]): string[] {
+  const index = createStemIndex(listedStems);
+  const words = listWords(text);
+  const names = findNames(text);
+  const derivedStems: string[] = [];
+  // Truncated stems cover unseen inflections but can capture another word. A whole word affects
+  // only longer words, so the second pass repairs those cases without causing new ones.
+  for (const selectStem of [truncateToStem, (word: string): string => word]) {
+    for (const word of words) {
+      if (survivesRoundTrip(word, index)) continue;
+      const stem = names.has(word) ? capitalizeWord(selectStem(word)) : selectStem(word);
+      addStem(index, stem);
+      derivedStems.push(stem);
+    }
+  }
+  return derivedStems;
+}

@@ -1,0 +1,29 @@
+import { buildGlossary } from './steps/glossary';
+import { buildPhraseTable } from './steps/phraseTable';
+import { buildPhrasebook } from './steps/phrasebook';
+import { buildStems } from './steps/stems';
+
+/** Each step reads content/ and writes deterministic files into a directory named generated. */
+const STEPS: Record<string, () => void | Promise<void>> = {
+  stems: buildStems,
+  glossary: buildGlossary,
+  'phrase-table': buildPhraseTable,
+  phrasebook: buildPhrasebook,
+};
+
+async function runSteps(requestedNames: string[]): Promise<void> {
+  const stepNames = Object.keys(STEPS);
+  const unknownName = requestedNames.find((name) => !stepNames.includes(name));
+  if (unknownName) {
+    throw new Error(`Unknown step "${unknownName}". Expected one of: ${stepNames.join(', ')}`);
+  }
+  for (const name of requestedNames.length > 0 ? requestedNames : stepNames) {
+    await STEPS[name]();
+    console.log(`Built ${name}`);
+  }
+}
+
+runSteps(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});

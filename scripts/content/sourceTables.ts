@@ -1,0 +1,28 @@
+import type { SpokenLanguage } from '@tildes/domain/languages';
+import { readTable } from './files';
+
+/** A row with the same meaning in every language. Kazakh is standard Cyrillic. */
+export type ParallelText = Record<SpokenLanguage, string>;
+
+export type GlossaryRow = ParallelText &
+  Record<'category' | 'codes' | 'ambiguous' | `${SpokenLanguage}_${'synonyms' | 'stems'}`, string>;
+
+type PhrasebookRow = ParallelText & { id: string; situation: string };
+
+export function readGlossary(): GlossaryRow[] {
+  return readTable('glossary.tsv');
+}
+
+export function readPhrasebook(): PhrasebookRow[] {
+  return readTable('phrasebook.tsv');
+}
+
+/** Splits a cell that holds values separated by "|". */
+export function splitCell(cell: string): string[] {
+  return cell.split('|').filter(Boolean);
+}
+
+/** The preferred name of a term in `language`, then its synonyms. */
+export function getTermNames(row: GlossaryRow, language: SpokenLanguage): string[] {
+  return [row[language], ...splitCell(row[`${language}_synonyms`])];
+}

@@ -1,0 +1,42 @@
+import { SPOKEN_LANGUAGES } from '@tildes/domain/languages';
+import { readTables, writeJsonArray } from '../files';
+import {
+  getTermNames,
+  readGlossary,
+  readPhrasebook,
+  type GlossaryRow,
+  type ParallelText,
+} from '../sourceTables';
+
+type WordRow = ParallelText & { id: string; level: string };
+
+/** The most common meaning of a word has the lowest level, then the lowest id. */
+function compareWords(left: WordRow, right: WordRow): number {
+  return Number(left.level) - Number(right.level) || left.id.localeCompare(right.id, 'en');
+}
+
+/** One row for each synonym, with the preferred names in the other languages. */
+function expandSynonyms(row: GlossaryRow): ParallelText[] {
+  return SPOKEN_LANGUAGES.flatMap((language) =>
+    getTermNames(row, language).map((name) => ({ ...row, [language]: name })),
+  );
+}
+
+/** Writes [kk, zh, en, ru] rows in priority order: the first row that matches a source wins. */
+export function buildPhraseTable(): void {
+  const glossary = readGlossary();
+  const rows: ParallelText[] = [
+    ...readPhrasebook(),
+    ...readTables<WordRow>('words').sort(compareWords),
+    ...glossary,
+    ...readTables<ParallelText>('corpus'),
+    ...glossary.flatMap(expandSynonyms),
+  ];
+  const uniqueLines = new Set(
+    rows.map((row) => SPOKEN_LANGUAGES.map((language) => row[language]).join('\t')),
+  );
+  writeJsonArray(
+    'server/src/translation/generated/phraseTable.json',
+    [...uniqueLines].map((line) => line.split('\t')),
+  );
+}
