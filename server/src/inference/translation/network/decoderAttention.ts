@@ -1,0 +1,68 @@
+import type { Value } from '../../onnx/graphBuilder';
+import { CACHE_HEAD_COUNT, CONTROL_BIT_COUNT, HEAD_COUNT, HEAD_WIDTH } from '../modelDimensions';
+import { addAttention, addSourceMask, mergeHeads, splitHeads } from './attention';
+import { addLinear, createProjector } from './linear';
+import { NetworkContext } from './networkContext';
+import { addNormalization } from './normalization';
+import { addRotaryEmbedding } from './rotaryEmbedding';
+
+/** The hidden state is [sentences, rows per sentence, 640], and each row is one hypothesis. */
+export class DecoderContext extends NetworkContext {
+  readonly sourceMask = addSourceMask(this.graph);
+  readonly rotateHeads = addRotaryEmbedding(this.graph, ['rowCount', 1]);
+  readonly controlBits = this.graph.addInput('controlBits', 'float32', [1, CONTROL_BIT_COUNT]);
+  /** For each row, the row of the previous step that it extends. */
+  readonly parentRows = this.graph.addInput('parentRows', 'int32', ['rowCount']);
+}
+
+/** Gathering by parent row reorders beams, expands them and drops finished sentences at once. */
+function extendCache({ graph, parentRows }: DecoderContext, name: string, entry: Value): Value {
+  const shape = ['previousRowCount', CACHE_HEAD_COUNT, 'position', HEAD_WIDTH];
+  const past = graph.addInput(`past.${name}`, 'float32', shape);
+  const present = graph.concat([graph.gather(past, parentRows), entry], 2);
+  graph.addOutput(`present.${name}`, present);
+  return present;
+}
+
+export function addSelfAttention(context: DecoderContext, input: Value, layerIndex: number): Value {
+  const { graph, rotateHeads } = context;
+  const name = `dec_layers.${layerIndex}.self_attn`;
+  const projectInput = createProjector(context, input);
+  const projectHeads = (matrixName: string, headCount: number): Value =>
+    graph.reshape(projectInput(`${name}.${matrixName}`), [-1, headCount, 1, HEAD_WIDTH]);
+
+  const queries = addNormalization(context, projectHeads('q_proj', HEAD_COUNT), `${name}.q_norm`);
+  const keys = addNormalization(
+    context,
+    projectHeads('k_proj', CACHE_HEAD_COUNT),
+    `${name}.k_norm`,
+  );
+  // The query heads of one key/value head form its query sequence, so the cache is not repeated.
+  const groupedShape = [-1, CACHE_HEAD_COUNT, HEAD_COUNT / CACHE_HEAD_COUNT, HEAD_WIDTH];
+  const attended = addAttention(graph, {
+    queries: graph.reshape(rotateHeads(queries), groupedShape),
+    keys: extendCache(context, `keys${layerIndex}`, rotateHeads(keys)),
+    values: extendCache(context, `values${layerIndex}`, projectHeads('v_proj', CACHE_HEAD_COUNT)),
+  });
+  const merged = graph.addNode('Reshape', [attended, graph.addNode('Shape', [input])]);
+  return addLinear(context, merged, `${name}.o_proj`);
+}
+
+/** A sentence's hypotheses form its query sequence, so the memory is not copied for each one. */
+export function addCrossAttention(
+  context: DecoderContext,
+  input: Value,
+  layerIndex: number,
+): Value {
+  const { graph } = context;
+  const name = `dec_layers.${layerIndex}.cross_attn`;
+  const memoryShape = ['sentenceCount', HEAD_COUNT, 'sourceLength', HEAD_WIDTH];
+  const queries = splitHeads(graph, addLinear(context, input, `${name}.q_proj`));
+  const attended = addAttention(graph, {
+    queries: addNormalization(context, queries, `${name}.q_norm`),
+    keys: graph.addInput(`memoryKeys${layerIndex}`, 'float32', memoryShape),
+    values: graph.addInput(`memoryValues${layerIndex}`, 'float32', memoryShape),
+    mask: context.sourceMask,
+  });
+  return addLinear(context, mergeHeads(graph, attended), `${name}.o_proj`);
+}
