@@ -1,5 +1,6 @@
 import type { Language } from '@tildes/domain/languages';
 import type { z } from 'zod';
+import type { HealthResponse } from '../src/health/healthSchema';
 import type { transcribeResponseSchema } from '../src/transcription/transcriptionSchema';
 import type {
   translateRequestSchema,
@@ -29,8 +30,12 @@ export class ApiClient {
     return this.postMultipart('/transcribe', { lang, audio });
   }
 
+  getHealth(): Promise<HealthResponse> {
+    return this.sendRequest('/health');
+  }
+
   postJson<Result>(path: string, body: object): Promise<Result> {
-    return this.post(path, new Blob([JSON.stringify(body)], { type: 'application/json' }));
+    return this.sendRequest(path, new Blob([JSON.stringify(body)], { type: 'application/json' }));
   }
 
   postMultipart<Result>(
@@ -41,11 +46,11 @@ export class ApiClient {
     for (const [name, value] of Object.entries(fields)) {
       form.append(name, typeof value === 'string' ? value : new Blob([Uint8Array.from(value)]));
     }
-    return this.post(path, form);
+    return this.sendRequest(path, form);
   }
 
-  private async post<Result>(path: string, body: Blob | FormData): Promise<Result> {
-    const response = await fetch(this.baseUrl + path, { method: 'POST', body });
+  private async sendRequest<Result>(path: string, body?: Blob | FormData): Promise<Result> {
+    const response = await fetch(this.baseUrl + path, { method: body ? 'POST' : 'GET', body });
     if (!response.ok) throw new HttpStatusError(response.status, await response.text());
     return (await response.json()) as Result;
   }

@@ -7,6 +7,7 @@ import { ServiceError } from '../serviceError';
 
 // 2,000 code points take 24 kB when each is written as a pair of \u escapes.
 const MAX_JSON_BYTES = 32 * 1024;
+const MAX_FORM_OVERHEAD_BYTES = 16 * 1024;
 const MULTIPART_LIMITS = { files: 1, fields: 8, parts: 10, fieldSize: 256, fieldNestingDepth: 0 };
 
 const parseJson = express.json({ limit: MAX_JSON_BYTES, inflate: false });
@@ -42,6 +43,10 @@ export async function readMultipartBody<Fields>(
   response: Response,
   format: { fileField: string; maxFileBytes: number; fieldSchema: z.ZodType<Fields> },
 ): Promise<{ file: Buffer; fields: Fields }> {
+  // multer reports an oversized file only after it has received the whole body.
+  if (Number(request.get('Content-Length')) > format.maxFileBytes + MAX_FORM_OVERHEAD_BYTES) {
+    throw createSizeError();
+  }
   const parseMultipart = multer({
     storage: multer.memoryStorage(),
     limits: { ...MULTIPART_LIMITS, fileSize: format.maxFileBytes },
@@ -66,9 +71,13 @@ async function runParser(
   } catch (error) {
     // The parsers' own messages quote the body, so they are not passed on.
     throw isSizeError(error)
-      ? new ServiceError('payload_too_large', 'The request body exceeds the size limit.')
+      ? createSizeError()
       : new ServiceError('invalid_request', `The body is not the expected ${mediaType}.`);
   }
+}
+
+function createSizeError(): ServiceError {
+  return new ServiceError('payload_too_large', 'The request body exceeds the size limit.');
 }
 
 function isSizeError(error: unknown): boolean {
