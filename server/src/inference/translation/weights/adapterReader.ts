@@ -36,10 +36,9 @@ export function parseAdapter(bytes: Uint8Array): Adapter {
 
   return {
     getLowRankUpdate(language, matrixName) {
-      const name = [`${language}.${matrixName}`, `core.${matrixName}`].find(
-        (candidate) => `${candidate}.down` in header,
-      );
-      return name ? { down: readMatrix(`${name}.down`), up: readMatrix(`${name}.up`) } : undefined;
+      const name = `${language}.${matrixName.startsWith('enc_') ? 'encoder' : 'decoder'}.${matrixName}`;
+      if (!(`${name}.down` in header)) return undefined;
+      return { down: readMatrix(`${name}.down`), up: readMatrix(`${name}.up`) };
     },
   };
 }
