@@ -1,0 +1,1 @@
+"""Low-rank adapter training for the translation model."""
