@@ -1,9 +1,23 @@
 import { pinyin } from 'pinyin-pro';
+import { findNeutralToneOffsets, removeToneMark } from './neutralTones';
+import { findPolyphoneReading } from './polyphones';
+
+const HAN_CHARACTER = /\p{Script=Han}/u;
+
+/** Stands in for a character with no known reading, which keeps the syllables aligned. */
+const UNKNOWN_SYLLABLE = '?';
 
 /** Returns one syllable with its tone mark for each Han character of `text`, space-separated. */
 export function createPinyin(text: string): string {
-  return pinyin(text, { type: 'all' })
-    .filter((character) => /\p{Script=Han}/u.test(character.origin))
-    .map((character) => character.pinyin || character.origin)
-    .join(' ');
+  const neutralToneOffsets = findNeutralToneOffsets(text);
+  const syllables: string[] = [];
+  let offset = 0;
+  for (const { origin, pinyin: defaultReading } of pinyin(text, { type: 'all' })) {
+    if (HAN_CHARACTER.test(origin)) {
+      const reading = findPolyphoneReading(text, offset) ?? (defaultReading || UNKNOWN_SYLLABLE);
+      syllables.push(neutralToneOffsets.has(offset) ? removeToneMark(reading) : reading);
+    }
+    offset += origin.length;
+  }
+  return syllables.join(' ');
 }
