@@ -1,12 +1,12 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
 
-/** Only the last word of a Kazakh term inflects. */
+const KAZAKH_POSSESSIVE = /(?<=\S{3})(?:(?<=[аәеяуоиыі])с[ыі]|[ыі])$/;
+const KAZAKH_PLURAL = /(?<=\S{4})(?:л|(?<![аоеиы])[дт])[ае]р$/;
+
+/** Only the last word of a Kazakh term inflects. In a compound it has a possessive ending. */
 function stemKazakh(term: string): string[] {
-  const stem = term.includes(' ')
-    ? term
-        .replace(/(?<=\S{3})(?:(?<=[аәеяуоиыі])с[ыі]|[ыі])$/, '')
-        .replace(/(?<=\S{3})[лдт][ае]р$/, '')
-    : term.replace(/(?<=\S{5})[лдт][ае]р$/, '');
+  const noun = term.includes(' ') ? term.replace(KAZAKH_POSSESSIVE, '') : term;
+  const stem = noun.replace(KAZAKH_PLURAL, '');
   // A final stop is voiced before a vowel (бүйрек, бүйрегім), so both spellings are stems.
   const voicedStem = stem.replace(/к$/, 'г').replace(/қ$/, 'ғ').replace(/п$/, 'б');
   return [stem, voicedStem];
