@@ -1,6 +1,17 @@
 import libsamplerate from '@alexanderolsen/libsamplerate-js';
 import { MAX_RECORDING_SECONDS } from '@tildes/domain/limits';
-import { BufferSource, Input, Logging, LogLevel, MP3, MP4, OGG, WAVE, WEBM } from 'mediabunny';
+import {
+  BufferSource,
+  EncodedPacketSink,
+  Input,
+  Logging,
+  LogLevel,
+  MP3,
+  MP4,
+  OGG,
+  WAVE,
+  WEBM,
+} from 'mediabunny';
 import { ServiceError } from '../../serviceError';
 import { SAMPLE_RATE } from '../speech/speechRecognizer';
 import { decodeTrack, type AudioChunk } from './decodeTrack';
@@ -26,6 +37,8 @@ export async function decodeAudio(file: Uint8Array): Promise<Float32Array> {
     const track = await input.getPrimaryAudioTrack();
     if (!track || (await track.getNumberOfChannels()) > MAX_CHANNEL_COUNT)
       throw createFormatError();
+    // A recording that is stopped immediately has a header and no packets.
+    if (!(await new EncodedPacketSink(track).getFirstPacket())) return new Float32Array(0);
     return await resampleSignal(await readMonoSignal(await decodeTrack(track, file)));
   } catch (error) {
     throw error instanceof ServiceError ? error : createFormatError();

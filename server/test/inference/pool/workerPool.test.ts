@@ -1,0 +1,138 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { WorkerPool } from '../../../src/inference/pool/workerPool';
+import { ServiceError } from '../../../src/serviceError';
+import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
+import { waitUntil } from '../../support/waitUntil';
+import { createContext } from './createContext';
+
+function createPool({ workerCount = 1, maxQueueLength = 4 } = {}) {
+  const directory = createTemporaryDirectory();
+  const onWorkerError = vi.fn();
+  const pool = new WorkerPool<string, { pid: number; taskNames: string[] }>({
+    workerFile: join(import.meta.dirname, 'fixtureWorker.ts'),
+    workerOptions: {
+      modelDirectory: directory,
+      cacheDirectory: directory,
+      threadCount: 1,
+      weightFormat: 'quantized',
+      adapterPath: null,
+    },
+    workerCount,
+    maxQueueLength,
+    onWorkerError,
+  });
+  onTestFinished(() => pool.close());
+  return {
+    pool,
+    onWorkerError,
+    runTask: (name: string, context = createContext()) => pool.run(name, context),
+    createFile: (name: string) => writeFileSync(join(directory, name), ''),
+    removeFile: (name: string) => rmSync(join(directory, name)),
+  };
+}
+
+async function startPool(options?: Parameters<typeof createPool>[0]) {
+  const fixture = createPool(options);
+  await fixture.pool.start();
+  return fixture;
+}
+
+it('runs concurrent tasks in separate child processes', async () => {
+  const { runTask } = await startPool({ workerCount: 2 });
+  const results = await Promise.all([runTask('first'), runTask('second')]);
+  expect(new Set([process.pid, ...results.map(({ pid }) => pid)]).size).toBe(3);
+});
+
+it('fails to start with the message of a loading error', async () => {
+  const { pool, createFile } = createPool();
+  createFile('throw-on-load');
+  await expect(pool.start()).rejects.toThrow('The model is corrupt.');
+});
+
+it("restores a worker's ServiceError and keeps the process", async () => {
+  const { runTask } = await startPool();
+  await expect(runTask('refuse')).rejects.toStrictEqual(
+    new ServiceError('invalid_audio', 'Refused.'),
+  );
+  expect((await runTask('next')).taskNames).toEqual(['refuse', 'next']);
+});
+
+it('refuses a task when the queue is full and finishes the accepted ones', async () => {
+  const { runTask, createFile } = await startPool({ maxQueueLength: 1 });
+  const acceptedTasks = Promise.all([runTask('block'), runTask('queued')]);
+  await expect(runTask('refused')).rejects.toMatchObject({ code: 'server_busy' });
+  createFile('unblock');
+  expect((await acceptedTasks)[1].taskNames).toEqual(['block', 'queued']);
+});
+
+it('runs all tasks of a short request before the next task of a long one', async () => {
+  const { runTask } = await startPool();
+  async function runRequest(name: string, estimatedMs: number) {
+    const context = createContext({ estimatedMs });
+    await runTask(`${name} 1`, context);
+    return runTask(`${name} 2`, context);
+  }
+  const [{ taskNames }] = await Promise.all([runRequest('long', 8000), runRequest('short', 100)]);
+  expect(taskNames).toEqual(['long 1', 'short 1', 'short 2', 'long 2']);
+});
+
+it('drops an aborted queued task, and lets an aborted running task finish', async () => {
+  const { runTask, createFile } = await startPool();
+  const controller = new AbortController();
+  const tasks = ['block', 'queued'].map((name) =>
+    runTask(name, createContext({ signal: controller.signal })),
+  );
+  controller.abort('disconnected');
+  expect(await Promise.allSettled(tasks)).toEqual(
+    Array(2).fill({ status: 'rejected', reason: 'disconnected' }),
+  );
+  createFile('unblock');
+  expect((await runTask('next')).taskNames).toEqual(['block', 'next']);
+});
+
+it('fails only the running task when its worker is killed', async () => {
+  const { runTask } = await startPool();
+  const [killedTask, queuedTask] = [runTask('kill'), runTask('queued')];
+  await expect(killedTask).rejects.toThrow('The worker process exited.');
+  expect((await queuedTask).taskNames).toEqual(['queued']);
+});
+
+it('replaces a worker that is killed while idle', async () => {
+  const { runTask, onWorkerError } = await startPool();
+  const { pid } = await runTask('first');
+  process.kill(pid, 'SIGKILL');
+  await waitUntil(() => onWorkerError.mock.calls.length > 0);
+  expect((await runTask('second')).pid).not.toBe(pid);
+});
+
+it('keeps replacing a worker whose replacements die while loading', async () => {
+  const { pool, runTask, onWorkerError, createFile, removeFile } = await startPool();
+  createFile('kill-on-load');
+  await expect(runTask('kill')).rejects.toThrow();
+  await waitUntil(() => onWorkerError.mock.calls.length >= 2);
+  expect(pool.isReady).toBe(false);
+  removeFile('kill-on-load');
+  expect((await runTask('next')).taskNames).toEqual(['next']);
+});
+
+it('replaces a worker that hangs beyond the deadline and its grace period', async () => {
+  const { runTask } = await startPool();
+  const context = createContext({ deadline: Date.now() - 9900 });
+  await expect(runTask('hang', context)).rejects.toThrow('The worker process exited.');
+  expect((await runTask('next')).taskNames).toEqual(['next']);
+});
+
+it('keeps a worker that receives SIGTERM with its process group', async () => {
+  const { runTask } = await startPool();
+  process.kill((await runTask('first')).pid, 'SIGTERM');
+  expect((await runTask('second')).taskNames).toEqual(['first', 'second']);
+});
+
+it('leaves no process after closing', async () => {
+  const { pool, runTask } = await startPool();
+  const { pid } = await runTask('first');
+  await pool.close();
+  expect(() => process.kill(pid, 0)).toThrow('ESRCH');
+});
