@@ -47,6 +47,8 @@ export class WorkerProcess<Task, Result> {
   }
 
   terminate(): Promise<void> {
+    // tinypool unreferences its processes, so Node could exit while this promise is pending.
+    for (const childProcess of this.tinypool.threads) childProcess.ref?.();
     // destroy() rejects with EPIPE when a message was still on its way to the killed process.
     this.termination ??= this.tinypool.destroy().catch(() => {});
     return this.termination;
