@@ -11,15 +11,35 @@ const WORD_INSIDE_SENTENCE = /(?<=[\p{L}\d,] )\p{Script=Cyrillic}+/gu;
 /** A shorter stem, cut from one word, would match too many others. */
 const MIN_TRUNCATED_STEM_LENGTH = 5;
 
-/** The lower-case words of `text`, shortest first. Of homographs, only the most frequent stays. */
-function listWords(text: string): string[] {
+/** Longer words are rarely a bare noun or a noun with one possessive ending. */
+const MAX_INSTRUMENTAL_BASE_LENGTH = 6;
+
+/** The lower-case words of `text`, least frequent first. */
+function sortWordsByFrequency(text: string): string[] {
   const counts = new Map<string, number>();
-  for (const word of text.toLowerCase().match(WORD) ?? [])
+  for (const word of text.toLowerCase().match(WORD) ?? []) {
     counts.set(word, (counts.get(word) ?? 0) + 1);
-  const wordsByFrequency = [...counts].sort(([, left], [, right]) => left - right);
-  const wordsByArabic = new Map(
-    wordsByFrequency.map(([word]) => [convertWordToArabic(word), word]),
-  );
+  }
+  return [...counts].sort(([, left], [, right]) => left - right).map(([word]) => word);
+}
+
+/** The instrumental ending hides the hamza (сөзбен, жолмен), so rules cannot restore the vowels. */
+function inflectInstrumental(word: string): string {
+  if (/[жз]$/.test(word)) return `${word}бен`;
+  return /[бвгдкқпстфхцчш]$/.test(word) ? `${word}пен` : `${word}мен`;
+}
+
+/** The words to cover, shortest first. Of homographs, a listed stem wins, then the most frequent. */
+function listWords(text: string, listedStems: Set<string>): string[] {
+  const words = sortWordsByFrequency(text);
+  const candidates = [
+    ...words
+      .filter((word) => word.length > 1 && word.length <= MAX_INSTRUMENTAL_BASE_LENGTH)
+      .map(inflectInstrumental),
+    ...words,
+    ...words.filter((word) => listedStems.has(word)),
+  ];
+  const wordsByArabic = new Map(candidates.map((word) => [convertWordToArabic(word), word]));
   // ъ and ь alone have no Arabic spelling.
   wordsByArabic.delete('');
   return [...wordsByArabic.values()].sort().sort((left, right) => left.length - right.length);
@@ -56,7 +76,7 @@ function truncateToStem(word: string): string {
  */
 export function deriveStems(text: string, listedStems: string[]): string[] {
   const index = createStemIndex(listedStems);
-  const words = listWords(text);
+  const words = listWords(text, new Set(listedStems));
   const names = findNames(text);
   const derivedStems: string[] = [];
   // Truncated stems cover unseen inflections but can capture another word. A whole word affects

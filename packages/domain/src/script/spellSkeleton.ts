@@ -4,6 +4,9 @@ import { hasLoanwordSpelling, isFrontVowel, type LetterContext } from './vowelHa
 const FRONT_VOWELS: Record<string, string> = { а: 'ә', о: 'ө', ұ: 'ү', ы: 'і' };
 const IOTATED_VOWELS: Record<string, string> = { а: 'я', у: 'ю' };
 
+/** Names that keep an initial е despite a loanword spelling: Ербол, Есенов, Евгений. */
+const AFTER_INITIAL_YE = /^(?:[вуңжзш]|[рс][^айкптх]|[кл][ыа]|г[дыж])|[ео]в|^.?[қғұ]/;
+
 /** A Cyrillic spelling and the number of skeleton letters that it covers. */
 type Spelling = [text: string, letterCount: number];
 
@@ -21,32 +24,48 @@ export function spellSkeleton(skeleton: string, hasHamza: boolean, stem = ''): s
     before += text;
     index += letterCount;
   }
-  return before;
+  // A final soft sign drops before a vowel suffix: медаль, медалі.
+  return before.replace(/ь(?=[ыі])/, '');
 }
 
 function spellLetter(letter: string, context: LetterContext): Spelling {
-  const { before, after } = context;
-  if (letter in FRONT_VOWELS)
+  const { before, after, isLoanword } = context;
+  if (letter in FRONT_VOWELS) {
     return [isFrontVowel(letter, context) ? FRONT_VOWELS[letter] : letter, 1];
+  }
   if (letter === 'й') return spellYeh(context);
-  // Native тс arises only before a suffix (айтса, сәтсіз).
-  if (letter === 'т' && (before === '' ? /^с/ : /^с[йоу]/).test(after)) return ['ц', 2];
+  if (letter === 'т' && startsAffricate(context)) return ['ц', 2];
   if (letter === 'с' && before.endsWith('н') && after.startsWith('йа')) return ['ц', 1];
-  if (letter === 'е' && before === '' && context.isLoanword && !/^[ву]|[ео]в/.test(after)) {
+  if (
+    letter === 'е' &&
+    (before === '' ? isLoanword && !AFTER_INITIAL_YE.test(after) : before === 'а')
+  ) {
     return ['э', 1];
   }
   return [letter, 1];
 }
 
-/** The Arabic letter yeh stands for и, й and the first half of я and ю. */
+/** Native тс arises only before a suffix (айтса, сәтсіз); elsewhere it is ц. */
+function startsAffricate({ before, after, isLoanword }: LetterContext): boolean {
+  if (!after.startsWith('с')) return false;
+  if (before === '' || /^с[йу]/.test(after)) return true;
+  if (before.endsWith('и')) return /^с[ае]/.test(after);
+  return isLoanword && after.startsWith('се') && !isSuffixChain(after);
+}
+
+/** The Arabic letter yeh stands for и, й, ий and the first half of я and ю. */
 function spellYeh({ before, after, hasHamza, isLoanword }: LetterContext): Spelling {
   const iotatedVowel = IOTATED_VOWELS[after.charAt(0)];
-  if (!iotatedVowel) return [/[аәеоөұүыіэяю]$/.test(before) ? 'й' : 'и', 1];
+  if (!iotatedVowel) {
+    if (/..[сц]к$/.test(before) && isSuffixChain(after)) return ['ий', 1];
+    return [/[аәеоөұүыіэяю]$/.test(before) && !/^(?:нг|зм)/.test(after) ? 'й' : 'и', 1];
+  }
   if (iotatedVowel === 'я' && hasHamza && !/[әөүі]/.test(before)) return ['и', 1];
   if (/(?:^|[аәеоөұүыіэуяюиь])$/.test(before)) return [iotatedVowel, 2];
-  // Loanwords have ия at the end of the stem (партия) and иа inside it (диабет).
-  if (isLoanword && !isSuffixChain(after.slice(1))) {
-    return iotatedVowel === 'я' ? ['иа', 2] : ['ю', 2];
-  }
+  // Latin roots have ля here: поляр, изолятор.
+  if (/[уо]л$/.test(before) && /^а[рт]/.test(after)) return ['я', 2];
+  // Loanwords have ия at the end of the stem (партия) and иа inside it (диабет, филиал).
+  const endsStem = isSuffixChain(after.slice(1)) && !/^.(?:л(?![аы])|н(?!ы)|т)/.test(after);
+  if (isLoanword && !endsStem) return [iotatedVowel === 'я' ? 'иа' : 'ю', 2];
   return [`и${iotatedVowel}`, 2];
 }

@@ -21,8 +21,8 @@ export function addStem(index: StemIndex, stem: string): void {
 /** The stems that can spell `prefix` when `suffix` follows it. Both are skeletons. */
 export function findStems(index: StemIndex, prefix: string, suffix: string): string[] {
   const stems = index.get(prefix) ?? [];
-  if (!suffix.startsWith('ы')) return stems;
-  return [...stems.map((stem) => stem.replace(/ь$/, '')), ...findVoicedStems(index, prefix)];
+  if (/^[аеоуй]/.test(suffix)) return stems.filter((stem) => !stem.endsWith('ь'));
+  return suffix.startsWith('ы') ? [...stems, ...findVoicedStems(index, prefix)] : stems;
 }
 
 function findVoicedStems(index: StemIndex, prefix: string): string[] {

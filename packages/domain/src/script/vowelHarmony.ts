@@ -1,5 +1,7 @@
+import { isSuffixChain } from './suffixes';
+
 /** The instrumental ending is front after any stem (жолымен), so it shows no harmony. */
-const INSTRUMENTAL_ENDING = /[мбп]ен$/;
+const INSTRUMENTAL_ENDING = /[мбп]ен(?:ен)?$/;
 
 const VELAR_BEFORE = /[қғкг]$/;
 const VELAR_AFTER = /^[^аеоұыу]*?([қғкг])/;
@@ -7,14 +9,13 @@ const VELAR_AFTER = /^[^аеоұыу]*?([қғкг])/;
 /** Spellings that native words lack, in skeleton letters. */
 const LOANWORD_PATTERN = new RegExp(
   [
-    '[вфч]',
+    '[вфч]|^г',
     '^[^аеоұыйу]{2}', // initial consonant cluster
     '[аеоұыйу].*о', // о after the first syllable
     '[аео][аео]', // adjacent vowels
-    '[аео].*[^аеоұыйу]й(?![дтмс]ы|ы)', // и after the first syllable, except in verbs (ериді)
+    '[аео].*[^аеоұыйу]й(?![дтмс]?ы|$)', // и after the first syllable, except in verbs (ериді)
     '[^аеоұыйулмнңр][^аеоұыйу](?![аеоұыйу])', // obstruent cluster in one syllable
-    '[кпст][рлн]|[бгд](?![аеоұыйу])',
-    '^г',
+    '[кпст][рлн]|[бгд](?![аеоұыйу])', // clusters that native assimilation removes
   ].join('|'),
 );
 
@@ -51,14 +52,16 @@ function isFrontCloseVowel({ before, after }: LetterContext, isFirstVowel: boole
   const rest = after.replace(INSTRUMENTAL_ENDING, '');
   const velar = VELAR_BEFORE.exec(before)?.[0] ?? VELAR_AFTER.exec(rest)?.[1];
   if (velar) return velar === 'к' || velar === 'г';
-  if (/[әөүі][^аоұыяиую]*$/.test(before)) return true;
-  const nextMarker = /[аоқғекг]/.exec(rest)?.[0];
-  if (nextMarker) return 'екг'.includes(nextMarker);
-  return isFirstVowel ? /[кг][^ую]*$/.test(before) : endsInFrontSyllable(before);
+  // Later letters count only if they are suffixes: the second root of a compound is independent.
+  const nextMarker = /[аоқғекг]/.exec(rest.replace(/хана.*/, ''))?.[0];
+  if (nextMarker && (isFirstVowel || isSuffixChain(`ы${rest}`))) return 'екг'.includes(nextMarker);
+  return isFirstVowel ? /[кг][^у]*$/.test(before) : endsInFrontSyllable(before);
 }
 
-/** Loanwords whose last vowel is и take front suffixes (аспиринді); verbs do not (оқиды). */
 function endsInFrontSyllable(spelling: string): boolean {
-  if (/[әеөүіэ][^аоұыяёқғ]*$/.test(spelling)) return true;
-  return /[^қғ]и(?:[^аоұыяёухқғ]{2,}|[бвзклнпрстф])$/.test(spelling);
+  // The surname endings -ов and -ев pass on the harmony of the stem: Тоқаевтың, Әуезовтің.
+  const stem = spelling.replace(/(?<=...)[ео]в(?=[тс]?$)/, '');
+  if (/(?:[әеөүіэ]|ль)[^аоұыяёқғ]*$/.test(stem)) return true;
+  // Loanwords whose last vowel is и take front suffixes (аспиринді); verbs do not (оқиды).
+  return /[^қғ]и(?:[^аоұыяёухқғ]{2,}|[бвзклнпрстф])$|кт[ыі]?с?$/.test(stem);
 }

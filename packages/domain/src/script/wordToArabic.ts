@@ -7,7 +7,7 @@ const FRONT_MARKER = /[кгеэ]/;
 const FIRST_VOWEL_IS_FRONT = /^[^аоұыяё]*[әөүі]/;
 
 /** Front-vowel words whose Cyrillic spelling has no front vowel. */
-const UNMARKED_FRONT_WORD = /^(?:(?:би|ит|ши|ию|тию)$|бидай)/;
+const UNMARKED_FRONT_WORD = /^(?:(?:би|ит|ию|тию)$|бидай)/;
 
 /** `word` is lower-case Cyrillic. */
 export function requiresHamza(word: string): boolean {
