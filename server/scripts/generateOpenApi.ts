@@ -5,10 +5,11 @@ import packageJson from '../package.json';
 import { feedbackRoute } from '../src/feedback/feedbackSchema';
 import { healthRoute } from '../src/health/healthSchema';
 import { SERVER_DIRECTORY } from '../src/paths';
+import { photoRoute } from '../src/photo/photoSchema';
 import { transcribeRoute } from '../src/transcription/transcriptionSchema';
 import { translateRoute } from '../src/translation/translationSchema';
 
-const ROUTES = [translateRoute, transcribeRoute, feedbackRoute, healthRoute];
+const ROUTES = [translateRoute, transcribeRoute, photoRoute, feedbackRoute, healthRoute];
 
 const generator = new OpenApiGeneratorV31(ROUTES.map((route) => ({ type: 'route', route })));
 const document = generator.generateDocument({
