@@ -7,7 +7,7 @@ import type { Direction } from './direction';
 import type { PhraseTable } from './phraseTable';
 import { createPinyin } from './pinyin/createPinyin';
 import { splitSentences } from './splitSentences';
-import { translateSentences } from './translateSentences';
+import { translateSentences } from './stages/translateSentences';
 import type {
   BatchTranslationRequest,
   TranslatedText,

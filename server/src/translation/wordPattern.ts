@@ -2,6 +2,9 @@ import type { SpokenLanguage } from '@tildes/domain/languages';
 
 export type ByLanguage<Value> = Record<SpokenLanguage, Value>;
 
+/** One word pattern for each language. */
+export type Words = [kk: string, zh: string, en: string, ru: string];
+
 const WORD_LETTER = '[a-zμ\\u0400-\\u04FF]';
 
 export const SCRIPT_PATTERNS: ByLanguage<RegExp> = {
@@ -26,8 +29,12 @@ export function compileWordPattern(source: string, flags = ''): RegExp {
   return new RegExp(`${boundary}(?:${alternatives})${boundary}`, `u${flags}`);
 }
 
-export function compileWordPatterns(sources: ByLanguage<string>, flags = ''): ByLanguage<RegExp> {
-  return mapLanguages((language) => compileWordPattern(sources[language], flags));
+export function compileWords([kk, zh, en, ru]: Words, flags = ''): ByLanguage<RegExp> {
+  return mapLanguages((language) => compileWordPattern({ kk, zh, en, ru }[language], flags));
+}
+
+export function joinWords([kk, zh, en, ru]: Words, other: Words): Words {
+  return [`${kk}|${other[0]}`, `${zh}|${other[1]}`, `${en}|${other[2]}`, `${ru}|${other[3]}`];
 }
 
 export function mapLanguages<Value>(

@@ -1,0 +1,28 @@
+/** A number, or one word of it, in case-folded text. */
+export interface NumberSpan {
+  value: number;
+  start: number;
+  end: number;
+  /** False for a word that often is no number, such as бір ("a"), 十分 ("very") or "second". */
+  isDefinite: boolean;
+  /** Written wholly in digits. */
+  isDigits?: boolean;
+  /** An ordinal or a word with a case suffix, which no further number word can continue. */
+  isClosed?: boolean;
+  /** Other lists of numbers that say the same, such as [3, 30] and [3.5] for 15:30. */
+  alternatives?: number[][];
+}
+
+export type NumberReading = Omit<NumberSpan, 'start' | 'end'>;
+
+/** Reads every match of the global `pattern`, and skips those for which `readMatch` finds none. */
+export function findSpans(
+  text: string,
+  pattern: RegExp,
+  readMatch: (match: RegExpExecArray) => NumberReading | undefined,
+): NumberSpan[] {
+  return Array.from(text.matchAll(pattern)).flatMap((match) => {
+    const reading = readMatch(match);
+    return reading ? { ...reading, start: match.index, end: match.index + match[0].length } : [];
+  });
+}

@@ -1,0 +1,41 @@
+import type { Hypothesis, TranslationTask } from '../../inference/translation/translator';
+import { normalizeText } from '../../inference/translation/text/normalizeText';
+import { createSentence } from '../checks/sentence';
+import type { Direction } from '../direction';
+import { createConstraints } from './createConstraints';
+import { prepareModelInput } from './prepareModelInput';
+import { runBatches, type ModelAccess } from './runBatches';
+import type { Stage } from './stagePlan';
+
+/** The adapter was trained only on directions from and to Kazakh, and without control bits. */
+function createTask(texts: string[], { source, target }: Direction, stage: Stage): TranslationTask {
+  const adapterScale = source === 'kk' || target === 'kk' ? stage.adapterScale : 0;
+  // English "you" does not say how to address the listener, and the model's default is informal.
+  const isFormal = source === 'en' && adapterScale === 0;
+  const sentences = texts.map((text) => ({ text }));
+  return { source, target, sentences, beamWidth: stage.beamWidth, adapterScale, isFormal };
+}
+
+/** Returns the hypotheses for each of `texts`. */
+export async function runStage(
+  stage: Stage,
+  texts: string[],
+  { source, target }: Direction,
+  access: ModelAccess,
+): Promise<Hypothesis[][]> {
+  const inputs = texts.map((text) => prepareModelInput(text, source));
+  let task = createTask(inputs, { source, target }, stage);
+  if (stage.usesPivot) {
+    const pivotTask = createTask(inputs, { source, target: 'en' }, { ...stage, beamWidth: 1 });
+    const pivots = (await runBatches(pivotTask, access)).map(([{ text }]) =>
+      normalizeText(text, 'en'),
+    );
+    task = createTask(pivots, { source: 'en', target }, stage);
+  }
+  if (stage.isConstrained) {
+    task.sentences.forEach((sentence, index) => {
+      sentence.constraints = createConstraints(createSentence(inputs[index], source), target);
+    });
+  }
+  return runBatches(task, access);
+}
