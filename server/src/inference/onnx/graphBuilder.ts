@@ -25,6 +25,7 @@ export class GraphBuilder {
   private readonly initializers: TensorProto[] = [];
   private readonly inputs: ValueInfoProto[] = [];
   private readonly outputs: ValueInfoProto[] = [];
+  private readonly declaredShapes: ValueInfoProto[] = [];
   private readonly literals = new Map<string, Value>();
   private readonly checkpoints = new Map<string, Value>();
   private valueCount = 0;
@@ -42,6 +43,15 @@ export class GraphBuilder {
       create(NodeProtoSchema, { opType: 'Identity', input: [value], output: [name] }),
     );
     this.outputs.push(createValueInfo(name, type));
+  }
+
+  /**
+   * Names the dynamic dimensions of a float32 value where shape inference cannot. ONNX Runtime
+   * reuses buffers only between named shapes, and planning the others takes quadratic time.
+   */
+  declareShape(value: Value, shape: (number | string)[]): Value {
+    this.declaredShapes.push(createValueInfo(value, 'float32', shape));
+    return value;
   }
 
   /** Names an intermediate float32 value for `exposeCheckpoints`. The first use of `name` counts. */
@@ -167,6 +177,7 @@ export class GraphBuilder {
         initializer: this.initializers,
         input: this.inputs,
         output: this.outputs,
+        valueInfo: this.declaredShapes,
       },
     });
     return toBinary(ModelProtoSchema, model);

@@ -1,9 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type { Hash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { writeFileAtomically } from '../writeFileAtomically';
 import type { GraphBuilder } from './graphBuilder';
 
 export interface GraphCache {
@@ -11,7 +12,10 @@ export interface GraphCache {
    * Returns the path of the ONNX file for `name`, and calls `buildGraph` only on a cache miss.
    * `name` must include every run-time parameter of the graph, such as the weight format.
    */
-  getGraphPath(name: string, buildGraph: () => GraphBuilder | Promise<GraphBuilder>): Promise<string>;
+  getGraphPath(
+    name: string,
+    buildGraph: () => GraphBuilder | Promise<GraphBuilder>,
+  ): Promise<string>;
 }
 
 async function hashPath(hash: Hash, path: string): Promise<void> {
@@ -19,17 +23,6 @@ async function hashPath(hash: Hash, path: string): Promise<void> {
     for (const entry of (await readdir(path)).sort()) await hashPath(hash, join(path, entry));
   } else {
     for await (const chunk of createReadStream(path)) hash.update(chunk);
-  }
-}
-
-/** Concurrent workers may write the same path; each renames its own complete file. */
-async function writeFileAtomically(path: string, bytes: Uint8Array): Promise<void> {
-  const temporaryPath = `${path}.${randomUUID()}.tmp`;
-  try {
-    await writeFile(temporaryPath, bytes, { flush: true });
-    await rename(temporaryPath, path);
-  } finally {
-    await rm(temporaryPath, { force: true });
   }
 }
 

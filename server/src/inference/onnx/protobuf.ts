@@ -68,10 +68,18 @@ export function createAttribute(name: string, value: Attribute): AttributeProto 
     return create(AttributeProtoSchema, { name, type: AttributeType.INT, i: BigInt(value) });
   }
   if (typeof value === 'string') {
-    return create(AttributeProtoSchema, { name, type: AttributeType.STRING, s: Buffer.from(value) });
+    return create(AttributeProtoSchema, {
+      name,
+      type: AttributeType.STRING,
+      s: Buffer.from(value),
+    });
   }
   if (Array.isArray(value)) {
-    return create(AttributeProtoSchema, { name, type: AttributeType.INTS, ints: value.map(BigInt) });
+    return create(AttributeProtoSchema, {
+      name,
+      type: AttributeType.INTS,
+      ints: value.map(BigInt),
+    });
   }
   return create(AttributeProtoSchema, { name, type: AttributeType.FLOAT, f: value.float });
 }

@@ -5,8 +5,8 @@ import { computeFeatures } from './features';
 import { WINDOW_LENGTH } from './networks/voiceActivity';
 import { appendPadding } from './padding';
 import { findSegments } from './segmentation';
-import { loadSpeechModel } from './speechModel';
-import type { SpeechEngineOptions } from './speechModel';
+import { loadSpeechModels } from './speechModel';
+import type { SpeechEngineOptions, SpeechModel } from './speechModel';
 import type { SpeechRecognizer } from './speechRecognizer';
 import { decodeTokens, joinSegmentTexts } from './textAssembly';
 import { createTransducer } from './transducer';
@@ -24,17 +24,14 @@ async function recognizeSegment(
 /** Loads all speech models. Recognition blocks the event loop, so call this in a worker process. */
 export async function loadSpeechEngine(options: SpeechEngineOptions): Promise<SpeechRecognizer> {
   const detectVoiceActivity = await loadVoiceActivityDetector(options);
-  const englishRussianModel = await loadSpeechModel('en-ru-uk', options);
-  const languages: Record<SpokenLanguage, Omit<RecognitionContext, 'deadline'>> = {
-    kk: { model: await loadSpeechModel('kk-ky', options), languageIndex: 0 },
-    zh: { model: await loadSpeechModel('zh', options), languageIndex: 0 },
-    en: { model: englishRussianModel, languageIndex: 0 },
-    ru: { model: englishRussianModel, languageIndex: 1 },
-  };
+  const [kk] = await loadSpeechModels('kk-ky', 1, options);
+  const [zh] = await loadSpeechModels('zh', 1, options);
+  const [en, ru] = await loadSpeechModels('en-ru-uk', 2, options);
+  const models: Record<SpokenLanguage, SpeechModel> = { kk, zh, en, ru };
 
   return {
     async recognizeSpeech({ samples, language, deadline }): Promise<string> {
-      const context = { ...languages[language], deadline };
+      const context = { model: models[language], deadline };
       const segmentTexts: string[] = [];
       for (const { start, end } of findSegments(await detectVoiceActivity(samples))) {
         const segment = samples.subarray(start * WINDOW_LENGTH, end * WINDOW_LENGTH);

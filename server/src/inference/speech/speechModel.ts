@@ -20,7 +20,9 @@ export interface SpeechEngineOptions {
   weightFormat?: WeightFormat;
 }
 
+/** The networks for one language. Languages of one weight file share the encoder and decoder. */
 export interface SpeechModel {
+  languageIndex: number;
   encoder: InferenceSession;
   decoder: InferenceSession;
   joiner: InferenceSession;
@@ -36,10 +38,12 @@ export function openSpeechGraphCache(
   return openGraphCache(cacheDirectory, [weightPath, NETWORK_CODE_DIRECTORY]);
 }
 
-export async function loadSpeechModel(
+/** Loads a model for each of the first `languageCount` languages of a weight file. */
+export async function loadSpeechModels(
   modelName: string,
+  languageCount: number,
   { modelDirectory, cacheDirectory, threadCount, weightFormat = 'quantized' }: SpeechEngineOptions,
-): Promise<SpeechModel> {
+): Promise<SpeechModel[]> {
   const weightPath = join(modelDirectory, `${modelName}.tzf.gz`);
   const cache = await openSpeechGraphCache(cacheDirectory, weightPath);
   const weights = await readWeightFile(weightPath);
@@ -47,11 +51,18 @@ export async function loadSpeechModel(
     cache.getGraphPath(`speech-${modelName}-${networkName}-${weightFormat}`, () =>
       buildNetwork(new NetworkBuilder(weights, weightFormat)),
     );
-  return {
+  const sharedParts = {
     encoder: await createSession(await getGraphPath('encoder', buildEncoder), threadCount),
     decoder: await createSession(await getGraphPath('decoder', buildDecoder), 1),
-    joiner: await createSession(await getGraphPath('joiner', buildJoiner), 1),
     contextSize: requireEntry(weights.integers, 'context'),
     pieces: weights.pieces,
   };
+  const models: SpeechModel[] = [];
+  for (let languageIndex = 0; languageIndex < languageCount; languageIndex++) {
+    const joinerPath = await getGraphPath(`joiner${languageIndex}`, (network) =>
+      buildJoiner(network, languageIndex),
+    );
+    models.push({ ...sharedParts, languageIndex, joiner: await createSession(joinerPath, 1) });
+  }
+  return models;
 }

@@ -9,18 +9,17 @@ import type { TokenSequence } from './tokenSequence';
 
 export interface RecognitionContext {
   model: SpeechModel;
-  languageIndex: number;
   /** Epoch milliseconds. */
   deadline: number;
 }
 
 function runNetwork(
-  { languageIndex, deadline }: RecognitionContext,
+  { model, deadline }: RecognitionContext,
   session: InferenceSession,
   feeds: Record<string, Tensor>,
 ): Promise<InferenceSession.ReturnType> {
   if (Date.now() > deadline) throw new Error(`Recognition exceeded its deadline ${deadline}`);
-  return session.run({ ...feeds, language: createTensor(Int32Array.of(languageIndex)) });
+  return session.run({ ...feeds, language: createTensor(Int32Array.of(model.languageIndex)) });
 }
 
 function getRow<Row extends Float32Array | Int32Array = Float32Array>(

@@ -1,115 +1,65 @@
-import type { GraphBuilder, Value } from '../../onnx/graphBuilder';
-import { countFrames } from './frameOperations';
-import type { NetworkBuilder } from './networkBuilder';
-import { MAX_LAG } from './positionTables';
+import type { Value } from '../../onnx/graphBuilder';
+import type { StackContext } from './stackContext';
 
-/** Dimensions and run-time index tensors that all layers of one encoder stack share. */
-export interface AttentionLayout {
-  headCount: number;
-  queryHeadSize: number;
-  valueHeadSize: number;
-  positionHeadSize: number;
-  frameCount: Value;
-  lastFrameIndex: Value;
-  /** [headCount, frameCount, 2 * frameCount - 1] */
-  skewedShape: Value;
-  /** One row for each lag from 1 - frameCount to frameCount. */
-  lagEncodings: Value;
+/** Converts [frame, head * headSize] to [head, frame, headSize]. */
+function splitHeads({ network, headCount }: StackContext, frames: Value, headSize: number): Value {
+  return network.transpose(network.reshape(frames, [0, headCount, headSize]), [1, 0, 2]);
 }
 
-export function createAttentionLayout(
-  network: NetworkBuilder,
-  stackIndex: number,
-  frames: Value,
-  positionTable: Value,
-): AttentionLayout {
-  const headCount = network.getInteger(`num_heads.${stackIndex}`);
-  const frameCount = countFrames(network, frames);
-  const center = network.addIntegers([MAX_LAG]);
-  const [start, end] = [network.sub(center, frameCount), network.add(center, frameCount)];
-  const skewedSizes = [network.addIntegers([headCount]), frameCount, network.addIntegers([-1])];
-  return {
-    headCount,
-    queryHeadSize: network.getInteger(`query_head_dim.${stackIndex}`),
-    valueHeadSize: network.getInteger(`value_head_dim.${stackIndex}`),
-    positionHeadSize: network.getInteger(`pos_head_dim.${stackIndex}`),
-    frameCount,
-    lastFrameIndex: network.sub(frameCount, network.addIntegers([1])),
-    skewedShape: network.concat(skewedSizes, 0),
-    lagEncodings: network.markCheckpoint(
-      'position_table',
-      network.slice(positionTable, 0, start, end),
-    ),
-  };
+/** Returns [head, query, lag]. The tensor `weightName` maps lag encodings to position keys. */
+function computeLagScores(
+  context: StackContext,
+  weightName: string,
+  positionQueries: Value,
+): Value {
+  const { network, headCount, positionHeadSize, lagEncodings } = context;
+  const [encodingSize] = network.getShape(weightName).slice(-1);
+  const weight = network.addParameter(weightName, [headCount * positionHeadSize, encodingSize]);
+  const keys = network.addNode('Gemm', [weight, lagEncodings], { transB: 1 });
+  return network.matMul(positionQueries, network.reshape(keys, [headCount, positionHeadSize, -1]));
 }
 
 /**
  * Converts scores [head, query, lag] to [head, query, key], where lag = key - query. Reading the
  * flattened scores with rows one element shorter shifts each row by one more column.
  */
-function convertLagsToKeys(graph: GraphBuilder, layout: AttentionLayout, scores: Value): Value {
-  const flattened = graph.reshape(scores, [layout.headCount, -1]);
-  const shifted = graph.slice(flattened, 1, layout.lastFrameIndex, -1);
-  const skewed = graph.addNode('Reshape', [shifted, layout.skewedShape]);
-  return graph.slice(skewed, 2, 0, layout.frameCount);
+function convertLagsToKeys(context: StackContext, scores: Value): Value {
+  const { network, headCount, frameDimension } = context;
+  const flattened = network.reshape(scores, [headCount, -1]);
+  const shifted = network.slice(flattened, 1, context.lastFrameIndex, -1);
+  const skewed = network.addNode('Reshape', [shifted, context.skewedShape]);
+  const keyScores = network.slice(skewed, 2, 0, context.frameCount);
+  return network.declareShape(keyScores, [headCount, frameDimension, frameDimension]);
 }
 
 /**
  * Returns attention weights [head, query, key]. The columns of `projection` are the queries, the
- * keys and the position queries. The tensor `positionWeightName` maps lag encodings to position keys.
+ * keys and the position queries.
  */
 export function computeAttentionWeights(
-  network: NetworkBuilder,
-  layout: AttentionLayout,
+  context: StackContext,
   projection: Value,
   positionWeightName: string,
   queryScale: number,
 ): Value {
-  const { headCount, queryHeadSize, positionHeadSize } = layout;
+  const { network, headCount, queryHeadSize, positionHeadSize } = context;
   const headSizes = [queryHeadSize, queryHeadSize, positionHeadSize];
-  network.markCheckpoint('layer.attention_projection', projection);
+  const partSizes = headSizes.map((headSize) => headCount * headSize);
   const [queries, keys, positionQueries] = network
-    .split(
-      projection,
-      headSizes.map((headSize) => headCount * headSize),
-    )
-    .map((part, index) => splitHeads(network, part, headCount, headSizes[index]));
+    .split(network.markCheckpoint('layer.attention_projection', projection), partSizes)
+    .map((part, index) => splitHeads(context, part, headSizes[index]));
   const contentScores = network.addNode('com.microsoft.FusedMatMul', [queries, keys], {
     transB: 1,
     alpha: { float: queryScale },
   });
-
-  const [encodingSize] = network.getShape(positionWeightName).slice(-1);
-  const weight = network.addParameter(positionWeightName, [
-    headCount * positionHeadSize,
-    encodingSize,
-  ]);
-  const positionKeys = network.addNode('Gemm', [weight, layout.lagEncodings], { transB: 1 });
-  const lagScores = network.matMul(
-    positionQueries,
-    network.reshape(positionKeys, [headCount, positionHeadSize, -1]),
-  );
-
-  const scores = network.add(contentScores, convertLagsToKeys(network, layout, lagScores));
+  const lagScores = computeLagScores(context, positionWeightName, positionQueries);
+  const scores = network.add(contentScores, convertLagsToKeys(context, lagScores));
   return network.markCheckpoint('layer.attention_weights', network.addNode('Softmax', [scores]));
 }
 
-function splitHeads(
-  graph: GraphBuilder,
-  frames: Value,
-  headCount: number,
-  headSize: number,
-): Value {
-  return graph.transpose(graph.reshape(frames, [-1, headCount, headSize]), [1, 0, 2]);
-}
-
 /** Averages `values` [frame, head * valueHeadSize] over the frames with each head's weights. */
-export function applyAttentionWeights(
-  graph: GraphBuilder,
-  { headCount, valueHeadSize }: AttentionLayout,
-  weights: Value,
-  values: Value,
-): Value {
-  const heads = graph.matMul(weights, splitHeads(graph, values, headCount, valueHeadSize));
-  return graph.reshape(graph.transpose(heads, [1, 0, 2]), [-1, headCount * valueHeadSize]);
+export function applyAttentionWeights(context: StackContext, weights: Value, values: Value): Value {
+  const { network, headCount, valueHeadSize } = context;
+  const heads = network.matMul(weights, splitHeads(context, values, valueHeadSize));
+  return network.reshape(network.transpose(heads, [1, 0, 2]), [0, headCount * valueHeadSize]);
 }

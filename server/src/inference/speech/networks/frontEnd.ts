@@ -30,22 +30,27 @@ function applyConvolution(
   return network.addNode('Conv', [image, weight, bias], attributes);
 }
 
-/** Converts [1, channel, time, frequency] to [time * frequency, channel]. */
-function flattenImage(network: NetworkBuilder, image: Value): Value {
-  return network.reshape(network.transpose(image, [0, 2, 3, 1]), [-1, CHANNEL_COUNT]);
+/** Converts [1, channel, time, frequency] to [time, frequency, channel]. */
+function moveChannelsLast(network: NetworkBuilder, image: Value): Value {
+  const frameShape = [FREQUENCY_COUNT, CHANNEL_COUNT];
+  const frames = network.reshape(network.transpose(image, [0, 2, 3, 1]), [-1, ...frameShape]);
+  return network.declareShape(frames, ['frame', ...frameShape]);
 }
 
 /** Returns [time, frequency, channel]. */
 function applyConvNext(network: NetworkBuilder, image: Value, applyActivation: Activation): Value {
-  const filtered = applyConvolution(network, 'convnext.depthwise_conv', image, {
-    group: CHANNEL_COUNT,
-    pads: [3, 3, 3, 3],
+  const attributes = { group: CHANNEL_COUNT, pads: [3, 3, 3, 3] };
+  const convolved = applyConvolution(network, 'convnext.depthwise_conv', image, attributes);
+  const filtered = moveChannelsLast(network, convolved);
+  // One frequency at a time, the activations of the wide hidden layer fit in the CPU cache.
+  const updates = Array.from({ length: FREQUENCY_COUNT }, (_, frequencyIndex) => {
+    const band = network.gather(filtered, network.addIntegers(frequencyIndex), 1);
+    const expanded = network.applyLinear('encoder_embed.convnext.pointwise_conv1', band);
+    const hiddenState = applyActivation(network, expanded);
+    return network.applyLinear('encoder_embed.convnext.pointwise_conv2', hiddenState);
   });
-  const prefix = 'encoder_embed.convnext.pointwise_conv';
-  const expanded = network.applyLinear(`${prefix}1`, flattenImage(network, filtered));
-  const update = network.applyLinear(`${prefix}2`, applyActivation(network, expanded));
-  const output = network.add(flattenImage(network, image), update);
-  return network.reshape(output, [-1, FREQUENCY_COUNT, CHANNEL_COUNT]);
+  const update = network.reshape(network.concat(updates, 1), [0, FREQUENCY_COUNT, CHANNEL_COUNT]);
+  return network.add(moveChannelsLast(network, image), update);
 }
 
 /** Subsamples log-mel features at 100 Hz to frames at 50 Hz. */
@@ -62,6 +67,7 @@ export function applyFrontEnd(
       image,
       attributes,
     );
+    network.declareShape(image, [1, `channel${index}`, `time${index}`, `frequency${index}`]);
     image = options.applyConvolutionActivation(network, image);
     network.markCheckpoint(`front_end.conv${index + 1}`, image);
   }

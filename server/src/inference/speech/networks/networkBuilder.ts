@@ -13,6 +13,13 @@ const OPSET_VERSION = 23;
 /** `float` is the reference that matches the test vectors; `quantized` multiplies in int8. */
 export type WeightFormat = 'float' | 'quantized';
 
+interface LinearLayer {
+  outputSize: number;
+  /** Row-major [outputSize, inputSize]. */
+  weight: Float32Array;
+  bias: Float32Array | null;
+}
+
 /** A graph builder whose parameters come from a weight file, by tensor name. */
 export class NetworkBuilder extends GraphBuilder {
   constructor(
@@ -52,18 +59,23 @@ export class NetworkBuilder extends GraphBuilder {
   }
 
   applyAffine(weightName: string, biasName: string, input: Value): Value {
-    const values = this.getValues(weightName);
-    const [outputSize] = this.getShape(weightName);
-    const shape = [values.length / outputSize, outputSize];
-    const bias = this.hasTensor(biasName) ? this.addParameter(biasName) : null;
-    const isStoredAsFloat = requireEntry(this.weights.tensors, weightName).kind === 'float';
-    if (this.weightFormat === 'float' || isStoredAsFloat) {
-      const matrix = this.addConstant(transposeMatrix(values, outputSize), shape);
-      return this.addNode('Gemm', [input, matrix, bias]);
+    return this.applyMatrix(input, {
+      outputSize: this.getShape(weightName)[0],
+      weight: this.getValues(weightName),
+      bias: this.hasTensor(biasName) ? this.getValues(biasName) : null,
+    });
+  }
+
+  applyMatrix(input: Value, { outputSize, weight, bias }: LinearLayer): Value {
+    const shape = [weight.length / outputSize, outputSize];
+    const biasInput = bias && this.addConstant(bias);
+    if (this.weightFormat === 'float') {
+      const matrix = this.addConstant(transposeMatrix(weight, outputSize), shape);
+      return this.addNode('Gemm', [input, matrix, biasInput]);
     }
-    const { codes, scales } = quantizeRows(values, outputSize);
+    const { codes, scales } = quantizeRows(weight, outputSize);
     const matrix = this.addConstant(transposeMatrix(codes, outputSize), shape);
-    const inputs = [input, matrix, this.addConstant(scales), null, bias];
+    const inputs = [input, matrix, this.addConstant(scales), null, biasInput];
     return this.addNode('com.microsoft.DynamicQuantizeMatMul', inputs);
   }
 

@@ -1,10 +1,10 @@
 import type { Value } from '../../onnx/graphBuilder';
 import { applySwash } from './activations';
-import { createAttentionLayout } from './attention';
 import { countFrames, listFrameIndices, padFrames } from './frameOperations';
 import { applyFrontEnd } from './frontEnd';
 import type { NetworkBuilder } from './networkBuilder';
 import { addPositionTable, encodeZapformerLag } from './positionTables';
+import { createStackContext } from './stackContext';
 import { applyRmsNorm, applyZapformerLayer } from './zapformerLayer';
 
 const RESIDUAL_SIZE = 256;
@@ -19,12 +19,13 @@ function applyStack(
   positionTable: Value,
 ): Value {
   const prefix = `encoder.encoders.${stackIndex}`;
-  const [channelCount, inputSize] = network.getShape(`${prefix}.proj.weight`);
+  const [, inputSize] = network.getShape(`${prefix}.proj.weight`);
   const input = network.applyLinear(`${prefix}.proj`, network.reshape(residual, [-1, inputSize]));
-  const layout = createAttentionLayout(network, stackIndex, input, positionTable);
+  const stack = createStackContext(network, stackIndex, input, positionTable);
   const frameIndices = network.cast(listFrameIndices(network, input), 'float32');
   const frameOrdinals = network.reshape(network.add(frameIndices, 1), [-1, 1]);
-  const context = { network, channelCount, layout, frameOrdinals };
+  network.declareShape(frameOrdinals, [stack.frameDimension, 1]);
+  const context = { ...stack, frameOrdinals };
 
   const [skipScale, ...layerScales] = network.getValues(`${prefix}.residual_scales`);
   let sum = network.mul(input, skipScale);

@@ -1,8 +1,9 @@
 import type { Value } from '../../onnx/graphBuilder';
 import { applyAttentionWeights, computeAttentionWeights } from './attention';
-import type { AttentionLayout } from './attention';
-import { applyDepthwiseConvolution, computeMeanSquare } from './frameOperations';
+import { applyDepthwiseConvolution } from './depthwiseConvolution';
+import { computeMeanSquare } from './frameOperations';
 import type { NetworkBuilder } from './networkBuilder';
+import type { StackContext } from './stackContext';
 
 const MIN_MEAN_SQUARE = 1e-12;
 const CONVOLUTION_INPUT_SCALE = 3;
@@ -10,12 +11,9 @@ const UPDATE_SCALE = 0.25;
 const BALLAST_FRAME_SCALE = 100;
 const OUTPUT_LIMIT = 5;
 
-interface LayerContext {
-  network: NetworkBuilder;
+interface LayerContext extends StackContext {
   /** The prefix of the layer's tensor names. */
   prefix: string;
-  channelCount: number;
-  layout: AttentionLayout;
   /** The float32 column 1, 2, ..., frameCount. */
   frameOrdinals: Value;
 }
@@ -51,16 +49,15 @@ function applyFeedForward({ network, prefix }: LayerContext, name: string, frame
 
 /** The weights come from `layerInput` and the values from `frames`. */
 function applySelfAttention(context: LayerContext, layerInput: Value, frames: Value): Value {
-  const { network, layout, channelCount } = context;
+  const { network, channelCount, queryHeadSize } = context;
   const prefix = `${context.prefix}.self_attn`;
   const normalized = applyRmsNorm(network, `${prefix}.in_norm`, layerInput, channelCount);
   network.markCheckpoint('layer.in_norm', normalized);
   const weights = computeAttentionWeights(
-    network,
-    layout,
+    context,
     network.applyLinear(`${prefix}.qkp_in_proj`, normalized),
     `${prefix}.rel_pos.weight`,
-    1 / Math.sqrt(layout.queryHeadSize),
+    1 / Math.sqrt(queryHeadSize),
   );
   const [ungated, inputGate, outputGate] = network.applySplitLinear(
     `${prefix}.vg_in_proj`,
@@ -69,7 +66,7 @@ function applySelfAttention(context: LayerContext, layerInput: Value, frames: Va
   );
   const values = network.mul(ungated, network.sigmoid(inputGate));
   const mixed = network.add(
-    applyAttentionWeights(network, layout, weights, values),
+    applyAttentionWeights(context, weights, values),
     computeWeightedMean(context, 'self_attn', values),
   );
   return network.applyLinear(`${prefix}.out_proj`, network.mul(mixed, network.sigmoid(outputGate)));
@@ -81,7 +78,7 @@ function applyConvolutionModule(context: LayerContext, frames: Value): Value {
   const scaled = network.mul(frames, CONVOLUTION_INPUT_SCALE);
   const [values, gate] = network.applySplitLinear(`${prefix}.in_proj`, scaled, 2);
   const mixed = network.add(
-    applyDepthwiseConvolution(network, `${prefix}.depthwise_conv`, values, 'causal'),
+    applyDepthwiseConvolution(context, `${prefix}.depthwise_conv`, values, 'causal'),
     computeWeightedMean(context, 'conv_module', values),
   );
   const gated = network.mul(mixed, network.sigmoid(gate));

@@ -1,10 +1,10 @@
 import type { Value } from '../../onnx/graphBuilder';
 import { applySwooshL, applySwooshR } from './activations';
-import { createAttentionLayout } from './attention';
 import { listFrameIndices, padFrames } from './frameOperations';
 import { applyFrontEnd } from './frontEnd';
 import type { NetworkBuilder } from './networkBuilder';
 import { addPositionTable, encodeZipformerLag } from './positionTables';
+import { createStackContext } from './stackContext';
 import { computeEdgeRowIndices } from './zipformerConvolution';
 import { applyBiasNorm, applyBypass, applyZipformerLayer } from './zipformerLayer';
 
@@ -31,8 +31,7 @@ function applyLayers(
   const kernelSize = network.getInteger(`cnn_module_kernel.${stackIndex}`);
   const layerCount = network.getInteger(`num_encoder_layers.${stackIndex}`);
   const context = {
-    network,
-    layout: createAttentionLayout(network, stackIndex, input, positionTable),
+    ...createStackContext(network, stackIndex, input, positionTable),
     edgeRowIndices: computeEdgeRowIndices(network, input, kernelSize),
   };
   let frames = input;

@@ -1,16 +1,22 @@
 import type { Value } from '../../onnx/graphBuilder';
 import { applySwooshR } from './activations';
-import { applyDepthwiseConvolution, countFrames, listFrameIndices } from './frameOperations';
+import { applyDepthwiseConvolution } from './depthwiseConvolution';
+import { countFrames, listFrameIndices } from './frameOperations';
 import { transposeMatrix } from './matrix';
 import type { NetworkBuilder } from './networkBuilder';
+import type { StackContext } from './stackContext';
 
 /**
  * The centred convolution has a learned gain for the first and the last `kernelSize` frames. Its
  * table holds those two blocks of rows with one zero row between them, for all other frames.
  */
-export interface EdgeRowIndices {
+interface EdgeRowIndices {
   start: Value;
   end: Value;
+}
+
+export interface ZipformerStackContext extends StackContext {
+  edgeRowIndices: EdgeRowIndices;
 }
 
 export function computeEdgeRowIndices(
@@ -29,11 +35,7 @@ export function computeEdgeRowIndices(
 }
 
 /** Returns [frameCount, channelCount] from the tensor `name` [2, channelCount, kernelSize]. */
-export function computeEdgeGain(
-  network: NetworkBuilder,
-  name: string,
-  rowIndices: EdgeRowIndices,
-): Value {
+function computeEdgeGain(network: NetworkBuilder, name: string, rowIndices: EdgeRowIndices): Value {
   const [, channelCount, kernelSize] = network.getShape(name);
   const scales = network.getValues(name);
   const blockSize = channelCount * kernelSize;
@@ -46,22 +48,23 @@ export function computeEdgeGain(
 }
 
 export function applyZipformerConvolution(
-  network: NetworkBuilder,
+  context: ZipformerStackContext,
   prefix: string,
   frames: Value,
-  edgeRowIndices: EdgeRowIndices,
 ): Value {
+  const { network, edgeRowIndices, frameDimension, channelCount } = context;
   const [values, gate] = network.applySplitLinear(`${prefix}.in_proj`, frames, 2);
   const gated = network.mul(values, network.sigmoid(gate));
   const kernels = `${prefix}.depthwise_conv`;
-  const causal = applyDepthwiseConvolution(network, `${kernels}.causal_conv`, gated, 'causal');
+  const causal = applyDepthwiseConvolution(context, `${kernels}.causal_conv`, gated, 'causal');
   const centered = applyDepthwiseConvolution(
-    network,
+    context,
     `${kernels}.chunkwise_conv`,
     gated,
     'centered',
   );
   const gain = computeEdgeGain(network, `${kernels}.chunkwise_conv_scale`, edgeRowIndices);
+  network.declareShape(gain, [frameDimension, channelCount]);
   const mixed = network.add(causal, network.mul(centered, gain));
   return network.applyLinear(`${prefix}.out_proj`, applySwooshR(network, mixed));
 }

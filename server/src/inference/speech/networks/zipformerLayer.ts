@@ -1,20 +1,13 @@
 import type { Value } from '../../onnx/graphBuilder';
 import { applySwooshL } from './activations';
 import { applyAttentionWeights, computeAttentionWeights } from './attention';
-import type { AttentionLayout } from './attention';
 import { computeMeanSquare } from './frameOperations';
 import type { NetworkBuilder } from './networkBuilder';
 import { applyZipformerConvolution } from './zipformerConvolution';
-import type { EdgeRowIndices } from './zipformerConvolution';
-
-interface StackContext {
-  network: NetworkBuilder;
-  layout: AttentionLayout;
-  edgeRowIndices: EdgeRowIndices;
-}
+import type { ZipformerStackContext } from './zipformerConvolution';
 
 /** Three modules of a layer share its attention weights. */
-interface LayerContext extends StackContext {
+interface LayerContext extends ZipformerStackContext {
   attentionWeights: Value;
 }
 
@@ -54,27 +47,21 @@ function applyNonlinearAttention(context: LayerContext, prefix: string, frames: 
 }
 
 function applySelfAttention(context: LayerContext, prefix: string, frames: Value): Value {
-  const { network, layout, attentionWeights } = context;
+  const { network, attentionWeights } = context;
   const values = network.applyLinear(`${prefix}.in_proj`, frames);
-  const mixed = applyAttentionWeights(network, layout, attentionWeights, values);
+  const mixed = applyAttentionWeights(context, attentionWeights, values);
   return network.applyLinear(`${prefix}.out_proj`, mixed);
 }
 
-function applyConvolution(context: LayerContext, prefix: string, frames: Value): Value {
-  return applyZipformerConvolution(context.network, prefix, frames, context.edgeRowIndices);
-}
-
-export function applyZipformerLayer(stack: StackContext, prefix: string, input: Value): Value {
-  const { network, layout } = stack;
+export function applyZipformerLayer(
+  stack: ZipformerStackContext,
+  prefix: string,
+  input: Value,
+): Value {
+  const { network } = stack;
   const projection = network.applyLinear(`${prefix}.self_attn_weights.in_proj`, input);
   const positionWeightName = `${prefix}.self_attn_weights.linear_pos.weight`;
-  const attentionWeights = computeAttentionWeights(
-    network,
-    layout,
-    projection,
-    positionWeightName,
-    1,
-  );
+  const attentionWeights = computeAttentionWeights(stack, projection, positionWeightName, 1);
   let frames = input;
   const addResidual = (moduleName: string, applyModule: ResidualModule): void => {
     const update = applyModule({ ...stack, attentionWeights }, `${prefix}.${moduleName}`, frames);
@@ -84,12 +71,12 @@ export function applyZipformerLayer(stack: StackContext, prefix: string, input: 
   addResidual('feed_forward1', applyFeedForward);
   addResidual('nonlin_attention', applyNonlinearAttention);
   addResidual('self_attn1', applySelfAttention);
-  addResidual('conv_module1', applyConvolution);
+  addResidual('conv_module1', applyZipformerConvolution);
   addResidual('feed_forward2', applyFeedForward);
   frames = applyBypass(network, `${prefix}.bypass_mid`, input, frames);
   network.markCheckpoint('layer.bypass_mid', frames);
   addResidual('self_attn2', applySelfAttention);
-  addResidual('conv_module2', applyConvolution);
+  addResidual('conv_module2', applyZipformerConvolution);
   addResidual('feed_forward3', applyFeedForward);
   frames = network.markCheckpoint('layer.norm', applyBiasNorm(network, `${prefix}.norm`, frames));
   frames = applyBypass(network, `${prefix}.bypass`, input, frames);
