@@ -1,0 +1,1 @@
+export { HistoryEntryScreen as default } from '@/screens/history/HistoryEntryScreen';

@@ -1,0 +1,17 @@
+import { Asset } from 'expo-asset';
+
+import type { FileStore } from '@/services/fileStore';
+
+async function fetchBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+/** Stands in for expo-file-system, which throws in a browser. Files are object URLs. */
+export const browserFileStore: FileStore = {
+  createFormPart: ({ uri }) => fetchBlob(uri),
+  async extractClip({ pack, byteOffset, byteLength }) {
+    const packBlob = await fetchBlob(Asset.fromModule(pack).uri);
+    return URL.createObjectURL(packBlob.slice(byteOffset, byteOffset + byteLength, 'audio/mpeg'));
+  },
+  deleteFile: (uri) => URL.revokeObjectURL(uri),
+};

@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { expoFileStore } from '@/services/fileStore';
+import { createExpoAdapters } from '@/startup/createExpoAdapters';
+import { registerApp } from '@/startup/registerApp';
+
+import { browserFileStore } from './browserFileStore';
+import { ServerBanner } from './ServerBanner';
+
+const isBrowser = Platform.OS === 'web';
+
+// On a phone, localhost is the phone. The server runs on the computer that serves the bundle.
+const hostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `http://${hostname}:3000`;
+
+registerApp(
+  createExpoAdapters(serverUrl, isBrowser ? browserFileStore : expoFileStore),
+  <ServerBanner serverUrl={serverUrl} />,
+);

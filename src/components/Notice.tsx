@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layoutStyles } from '@/theme/layoutStyles';
+import { RADIUS, SPACING, type StatusColor } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+
+interface NoticeProps {
+  message: string;
+  color?: StatusColor;
+  icon?: IconName;
+  /** Chips that offer the next step. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  color = 'warning',
+  icon = 'information-circle',
+  children,
+}: NoticeProps): ReactNode {
+  const backgroundColor = useColors()[`${color}Tint`];
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <Row gap={10}>
+        <Icon name={icon} color={color} />
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color={color}
+          style={layoutStyles.fill}
+        >
+          {message}
+        </AppText>
+      </Row>
+      {children && <Row style={layoutStyles.wrap}>{children}</Row>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.control },
+});

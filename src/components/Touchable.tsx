@@ -1,0 +1,62 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { SHADOWS } from '@/theme/tokens';
+
+/** A control stays down this long after release, so that a quick tap is visible. */
+const RELEASE_DELAY_MS = 140;
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  /** A raised control casts a shadow that tightens when pressed. A flat one dims. */
+  isRaised?: boolean;
+  children?: ReactNode;
+}
+
+/** The press behaviour of every control. */
+export function Touchable({
+  style,
+  isRaised = false,
+  onPressIn,
+  onPressOut,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const [isDown, setIsDown] = useState(false);
+  const releaseTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(releaseTimer.current), []);
+
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      onPressIn={(event) => {
+        clearTimeout(releaseTimer.current);
+        setIsDown(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        releaseTimer.current = setTimeout(() => setIsDown(false), RELEASE_DELAY_MS);
+        onPressOut?.(event);
+      }}
+      style={[
+        isRaised && styles.raised,
+        style,
+        isDown && (isRaised ? styles.raisedDown : styles.flatDown),
+        pressableProps.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  raised: { boxShadow: SHADOWS.control },
+  raisedDown: { boxShadow: SHADOWS.pressed, transform: [{ translateY: 1.5 }] },
+  flatDown: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { FavouriteButton } from '@/components/FavouriteButton';
+import { SectionTitle } from '@/components/SectionTitle';
+import { showToast } from '@/components/Toast';
+import { Touchable } from '@/components/Touchable';
+import { formatDay } from '@/i18n/formatDate';
+import { useI18n } from '@/i18n/useI18n';
+import { historyRepository, toggleFavourite } from '@/storage/history';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+
+import { EntryCaption } from './EntryCaption';
+import type { HistoryRow } from './historyRows';
+import { SwipeToDelete } from './SwipeToDelete';
+
+/** One entry. The entries of a day together look like one card under the day's title. */
+export const HistoryListItem = memo(function HistoryListItem({
+  entry,
+  isFirstOfDay,
+  isLastOfDay,
+}: HistoryRow): ReactNode {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // The list recycles items, and an open delete button must not carry over to another entry.
+  useEffect(() => {
+    swipeable.current?.reset();
+  }, [entry.id]);
+
+  async function deleteEntry(): Promise<void> {
+    if (!(await historyRepository.deleteRecord(entry.id))) return;
+    const restoreEntry = (): void => void historyRepository.saveRecord(entry);
+    showToast(t('history.deleted'), { label: t('common.undo'), onPress: restoreEntry });
+  }
+
+  return (
+    <View style={[styles.item, isFirstOfDay && styles.firstItem]}>
+      {isFirstOfDay && <SectionTitle>{formatDay(new Date(entry.createdAt), t)}</SectionTitle>}
+      <View style={[styles.card, isFirstOfDay && styles.cardTop, isLastOfDay && styles.cardBottom]}>
+        <SwipeToDelete ref={swipeable} onDelete={deleteEntry}>
+          <Touchable
+            accessibilityHint={t(`history.mode-${entry.mode}`)}
+            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+            onAccessibilityAction={deleteEntry}
+            onPress={() => router.navigate(`/history/${entry.id}`)}
+            style={styles.content}
+          >
+            <EntryCaption entry={entry} />
+            <AppText language={entry.sourceLang} color="textSecondary" numberOfLines={2}>
+              {entry.sourceText}
+            </AppText>
+            <AppText language={entry.targetLang} variant="bodyLarge" weight="700" numberOfLines={2}>
+              {entry.resultText}
+            </AppText>
+            {entry.isUnverified && (
+              <Badge
+                color="warning"
+                icon="warning"
+                label={t('speech.unverifiedBadge')}
+                style={styles.badge}
+              />
+            )}
+          </Touchable>
+          <FavouriteButton
+            isFavourite={entry.favourite}
+            onPress={() => toggleFavourite(entry)}
+            style={styles.favourite}
+          />
+        </SwipeToDelete>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  item: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+  firstItem: { paddingTop: SPACING.md },
+  card: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colors.border },
+  cardTop: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  cardBottom: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  content: {
+    gap: 2,
+    paddingVertical: SPACING.md,
+    paddingStart: SPACING.lg,
+    paddingEnd: MIN_TOUCH_SIZE,
+  },
+  badge: { alignSelf: 'flex-start' },
+  favourite: { position: 'absolute', top: 2, end: 2 },
+}));

@@ -1,0 +1,19 @@
+import { createHttpTranslationApi } from '@/api/httpTranslationApi';
+import { expoPlayer } from '@/services/audio/player';
+import { expoSpeechSynthesizer } from '@/services/audio/speechSynthesizer';
+import type { FileStore } from '@/services/fileStore';
+import { expoNetwork } from '@/services/network';
+import type { Adapters } from '@/services/ServicesProvider';
+
+export function createExpoAdapters(
+  serverUrl: string,
+  files: FileStore,
+): Omit<Adapters, 'recorder'> {
+  return {
+    api: createHttpTranslationApi(serverUrl, expoNetwork, files),
+    network: expoNetwork,
+    files,
+    player: expoPlayer,
+    synthesizer: expoSpeechSynthesizer,
+  };
+}
