@@ -35,7 +35,11 @@ export function computeEdgeRowIndices(
 }
 
 /** Returns [frameCount, channelCount] from the tensor `name` [2, channelCount, kernelSize]. */
-function computeEdgeGain(network: NetworkBuilder, name: string, rowIndices: EdgeRowIndices): Value {
+export function computeEdgeGain(
+  network: NetworkBuilder,
+  name: string,
+  rowIndices: EdgeRowIndices,
+): Value {
   const [, channelCount, kernelSize] = network.getShape(name);
   const scales = network.getValues(name);
   const blockSize = channelCount * kernelSize;
