@@ -12,15 +12,19 @@ function stemKazakh(term: string): string[] {
   return [stem, voicedStem];
 }
 
+const RUSSIAN_ENDING = /(?<=[а-я]{3})(?:ый|ий|ой|ая|яя|ое|ее|ые|ие|ия|ого|его|[аяоеыиьй])(?= |$)/g;
+
 /** Every word of a Russian term can inflect. */
 function stemRussian(term: string): string[] {
-  return [
-    term.replace(/(?<=[а-я]{3})(?:ый|ий|ой|ая|яя|ое|ее|ые|ие|ия|ого|его|[аяоеыиьй])(?= |$)/g, ''),
-  ];
+  // The genitive plural inserts a vowel before к: таблетка, таблеток; почка, почек.
+  const genitivePlural = term
+    .replace(/(?<=[жчш])к[аи]$/, 'ек')
+    .replace(/(?<=[бвдзлмнпрст])к[аи]$/, 'ок');
+  return [term, genitivePlural].map((form) => form.replace(RUSSIAN_ENDING, ''));
 }
 
 function stemEnglish(term: string): string[] {
-  const singular = term.replace(/(?<=\w{2}[^siuaye])s$/, '');
+  const singular = term.replace(/(?<=\w{2}[^aeisuy]|[lnp]e|[iy][dmt]e)s$/, '');
   return [singular, singular.replace(/(?<=[^aeo])y$/, 'ies')];
 }
 

@@ -1,4 +1,5 @@
 import { SPOKEN_LANGUAGES } from '@tildes/domain/languages';
+import { createOverlapDetector, readEvaluationTexts } from '../evaluationOverlap';
 import { readTables, writeJsonArray } from '../files';
 import {
   getTermNames,
@@ -35,8 +36,10 @@ export function buildPhraseTable(): void {
   const uniqueLines = new Set(
     rows.map((row) => SPOKEN_LANGUAGES.map((language) => row[language]).join('\t')),
   );
+  const overlapsEvaluation = createOverlapDetector(readEvaluationTexts());
+  const table = [...uniqueLines].map((line) => line.split('\t'));
   writeJsonArray(
     'server/src/translation/generated/phraseTable.json',
-    [...uniqueLines].map((line) => line.split('\t')),
+    table.filter((texts) => !texts.some(overlapsEvaluation)),
   );
 }

@@ -3,7 +3,7 @@ import { deriveStems } from '../deriveStems';
 import { readTable, readTables, writeJsonArray } from '../files';
 import { getTermNames, readGlossary } from '../sourceTables';
 
-function readKazakhText(): string {
+export function readKazakhText(): string {
   const rows = ['.', 'corpus', 'words'].flatMap((directory) =>
     readTables<{ kk?: string }>(directory),
   );

@@ -6,6 +6,7 @@ type StemPair = readonly [standard: string, regional: string];
 /** Each pair ends in the same class of sound, so both stems take the same suffixes. */
 const REGIONAL_STEMS: StemPair[] = [
   ['қытайша', 'ханзуша'],
+  ['қытайлар', 'ханзулар'],
   ['қытай тіл', 'ханзу тіл'],
   ['қытай жазу', 'ханзу жазу'],
   ['қытай иероглиф', 'ханзу иероглиф'],

@@ -63,7 +63,7 @@ function spellYeh({ before, after, hasHamza, isLoanword }: LetterContext): Spell
   if (iotatedVowel === 'я' && hasHamza && !/[әөүі]/.test(before)) return ['и', 1];
   if (/(?:^|[аәеоөұүыіэуяюиь])$/.test(before)) return [iotatedVowel, 2];
   // Latin roots have ля here: поляр, изолятор.
-  if (/[уо]л$/.test(before) && /^а[рт]/.test(after)) return ['я', 2];
+  if (/[уои]л$/.test(before) && /^а[рт]/.test(after)) return ['я', 2];
   // Loanwords have ия at the end of the stem (партия) and иа inside it (диабет, филиал).
   const endsStem = isSuffixChain(after.slice(1)) && !/^.(?:л(?![аы])|н(?!ы)|т)/.test(after);
   if (isLoanword && !endsStem) return [iotatedVowel === 'я' ? 'иа' : 'ю', 2];

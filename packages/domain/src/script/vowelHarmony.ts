@@ -45,7 +45,8 @@ export function isFrontVowel(vowel: string, context: LetterContext): boolean {
 function isFrontOpenVowel({ before, after }: LetterContext): boolean {
   const rest = after.replace(INSTRUMENTAL_ENDING, '').replace(/хана.*/, '');
   if (/[қғхиую]/.test(before) || /[ақғ]/.test(rest)) return false;
-  return /[кге]/.test(before + rest);
+  // е alone is weak evidence, since foreign names have it too (Паркер). Stems cover those roots.
+  return /[кге]/.test(before + rest) && /^[^аеоу]*[ыұң]/.test(rest);
 }
 
 function isFrontCloseVowel({ before, after }: LetterContext, isFirstVowel: boolean): boolean {

@@ -2,10 +2,13 @@ import { convertArabicToSkeleton, convertCyrillicToSkeleton, HAMZA } from './ske
 import { spellSkeleton } from './spellSkeleton';
 import { findStems, type StemIndex } from './stemIndex';
 import { isSuffixChain } from './suffixes';
+import { hasLoanwordSpelling } from './vowelHarmony';
 import { requiresHamza } from './wordToArabic';
 
 /** A stem of this length rarely starts an unrelated word, so any letters may follow it. */
 const UNAMBIGUOUS_STEM_LENGTH = 6;
+
+const NATIVE_FRONT_STEM = /^[^аеоұүыіи]?[әө][^аәоұы]*$/;
 
 /** A name loses its capital letter before these suffixes: қазақстандық, қытайша. */
 const COMMON_NOUN_SUFFIX = /^(?:[лдт]ы[қкғг]|ш[ае])/;
@@ -42,13 +45,26 @@ function spellByStem(
   for (let length = skeleton.length; length > 0; length--) {
     const suffix = skeleton.slice(length);
     for (const stem of findStems(stemIndex, skeleton.slice(0, length), suffix)) {
-      if (length < UNAMBIGUOUS_STEM_LENGTH && !isSuffixChain(suffix)) break;
+      if (length < UNAMBIGUOUS_STEM_LENGTH && !acceptsSuffix(stem, suffix)) continue;
       const spelling = spellSkeleton(suffix, hasHamza, stem.toLowerCase());
       if (requiresHamza(spelling) !== hasHamza) continue;
       return COMMON_NOUN_SUFFIX.test(suffix) ? spelling : stem[0] + spelling.slice(1);
     }
   }
   return undefined;
+}
+
+/** Whether the skeleton `suffix` can follow a short `stem`. */
+function acceptsSuffix(stem: string, suffix: string): boolean {
+  if (!NATIVE_FRONT_STEM.test(stem)) return isSuffixChain(suffix);
+  if (/[аоқғ]/.test(suffix.replace(/хана.*/, ''))) return false;
+  // Before the instrumental ending, a word with no other к, г or е is more often back: дамуымен.
+  if (/^[^кге]+[мбп]ен$/.test(stem + suffix) && suffix !== '') return false;
+  // Native roots also take derivational suffixes that isSuffixChain omits: көрермен, өтпелі.
+  return (
+    isSuffixChain(suffix) ||
+    (stem.length > 2 && !hasLoanwordSpelling(convertCyrillicToSkeleton(stem) + suffix))
+  );
 }
 
 /** Spells the roots of a compound separately, because each has its own vowel harmony. */
