@@ -1,4 +1,5 @@
 import { buildGlossary } from './steps/glossary';
+import { buildIllustrations } from './steps/illustrations';
 import { buildPhraseTable } from './steps/phraseTable';
 import { buildPhrasebook } from './steps/phrasebook';
 import { buildStems } from './steps/stems';
@@ -9,6 +10,7 @@ const STEPS: Record<string, () => void | Promise<void>> = {
   glossary: buildGlossary,
   'phrase-table': buildPhraseTable,
   phrasebook: buildPhrasebook,
+  illustrations: buildIllustrations,
 };
 
 async function runSteps(requestedNames: string[]): Promise<void> {

@@ -50,21 +50,20 @@ export function TranslationBubbles({ entry, children }: TranslationBubblesProps)
     );
   }
   return (
-    <View style={styles.stack}>
+    <ResultBubble style={styles.sideBySide}>
       <View style={styles.columns}>
         <View style={layoutStyles.fill}>{source}</View>
-        <View style={layoutStyles.fill}>
-          <ResultBubble style={styles.column}>{result}</ResultBubble>
-        </View>
+        <View style={styles.column}>{result}</View>
       </View>
-      {children && <ResultBubble>{children}</ResultBubble>}
-    </View>
+      {children}
+    </ResultBubble>
   );
 }
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
   trailing: { alignItems: 'flex-end' },
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
+  sideBySide: { padding: SPACING.md },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1, justifyContent: 'center' },
 });

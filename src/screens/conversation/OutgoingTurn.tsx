@@ -66,7 +66,7 @@ export function OutgoingTurn({ turn, isLatest, onRetry, onCorrect }: OutgoingTur
                 <AppText language={turn.target} color={half.secondaryText}>
                   {turn.translation.text}
                 </AppText>
-                {turn.backTranslation !== undefined && (
+                {isLatest && turn.backTranslation !== undefined && (
                   <BackTranslation
                     text={turn.backTranslation}
                     language={turn.source}

@@ -50,8 +50,8 @@ export function HistoryEntryScreen(): ReactNode {
         />
       }
     >
-      <EntryCaption entry={entry} />
       <TranslationCard entry={entry} />
+      <EntryCaption entry={entry} />
     </Screen>
   );
 }

@@ -28,10 +28,17 @@ export const HistoryListItem = memo(function HistoryListItem({
   const { t } = useI18n();
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwipedOpen = useRef(false);
   // The list recycles items, and an open delete button must not carry over to another entry.
   useEffect(() => {
-    swipeable.current?.reset();
+    if (isSwipedOpen.current) swipeable.current?.reset();
+    isSwipedOpen.current = false;
   }, [entry.id]);
+
+  function openEntry(): void {
+    if (isSwipedOpen.current) swipeable.current?.close();
+    else router.navigate(`/history/${entry.id}`);
+  }
 
   async function deleteEntry(): Promise<void> {
     if (!(await historyRepository.deleteRecord(entry.id))) return;
@@ -43,12 +50,18 @@ export const HistoryListItem = memo(function HistoryListItem({
     <View style={[styles.item, isFirstOfDay && styles.firstItem]}>
       {isFirstOfDay && <SectionTitle>{formatDay(new Date(entry.createdAt), t)}</SectionTitle>}
       <View style={[styles.card, isFirstOfDay && styles.cardTop, isLastOfDay && styles.cardBottom]}>
-        <SwipeToDelete ref={swipeable} onDelete={deleteEntry}>
+        <SwipeToDelete
+          ref={swipeable}
+          onDelete={deleteEntry}
+          onOpenChange={(isOpen) => {
+            isSwipedOpen.current = isOpen;
+          }}
+        >
           <Touchable
             accessibilityHint={t(`history.mode-${entry.mode}`)}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={deleteEntry}
-            onPress={() => router.navigate(`/history/${entry.id}`)}
+            onPress={openEntry}
             style={styles.content}
           >
             <EntryCaption entry={entry} />

@@ -9,12 +9,19 @@ import { createStyleHook } from '@/theme/createStyleHook';
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
+  /** Called with true as soon as a drag begins. */
+  onOpenChange: (isOpen: boolean) => void;
   ref: RefObject<SwipeableMethods | null>;
   children: ReactNode;
 }
 
 /** Reveals a delete button at the trailing edge. */
-export function SwipeToDelete({ onDelete, ref, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({
+  onDelete,
+  onOpenChange,
+  ref,
+  children,
+}: SwipeToDeleteProps): ReactNode {
   const { t, isRtl } = useI18n();
   const styles = useStyles();
 
@@ -29,6 +36,8 @@ export function SwipeToDelete({ onDelete, ref, children }: SwipeToDeleteProps): 
     <DirectionView direction="ltr">
       <Swipeable
         ref={ref}
+        onSwipeableOpenStartDrag={() => onOpenChange(true)}
+        onSwipeableClose={() => onOpenChange(false)}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={isRtl ? renderButton : undefined}
