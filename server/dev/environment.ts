@@ -4,6 +4,9 @@ import { parseConfig, type Config } from '../src/config';
 import { SERVER_DIRECTORY } from '../src/paths';
 
 const SHARED_DIRECTORY = resolve(SERVER_DIRECTORY, '../../shared');
+const ENVIRONMENT_FILE = join(SERVER_DIRECTORY, '.env');
+
+if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
 
 function resolveDirectory(configuredPath: string | undefined, name: string): string {
   if (configuredPath) return resolve(SERVER_DIRECTORY, configuredPath);

@@ -1,28 +1,16 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { WorkerPool } from '../../../src/inference/pool/workerPool';
 import { ServiceError } from '../../../src/serviceError';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { waitUntil } from '../../support/waitUntil';
 import { createContext } from './createContext';
+import { createFixturePool } from './createFixturePool';
 
-function createPool({ workerCount = 1, maxQueueLength = 4 } = {}) {
+function createPool(overrides = {}) {
   const directory = createTemporaryDirectory();
   const onWorkerError = vi.fn();
-  const pool = new WorkerPool<string, { pid: number; taskNames: string[] }>({
-    workerFile: join(import.meta.dirname, 'fixtureWorker.ts'),
-    workerOptions: {
-      modelDirectory: directory,
-      cacheDirectory: directory,
-      threadCount: 1,
-      weightFormat: 'quantized',
-      adapterPath: null,
-    },
-    workerCount,
-    maxQueueLength,
-    onWorkerError,
-  });
+  const pool = createFixturePool(directory, { onWorkerError, ...overrides });
   onTestFinished(() => pool.close());
   return {
     pool,
@@ -33,8 +21,8 @@ function createPool({ workerCount = 1, maxQueueLength = 4 } = {}) {
   };
 }
 
-async function startPool(options?: Parameters<typeof createPool>[0]) {
-  const fixture = createPool(options);
+async function startPool(overrides = {}) {
+  const fixture = createPool(overrides);
   await fixture.pool.start();
   return fixture;
 }
