@@ -11,9 +11,6 @@ const WORD_INSIDE_SENTENCE = /(?<=[\p{L}\d,] )\p{Script=Cyrillic}+/gu;
 /** A shorter stem, cut from one word, would match too many others. */
 const MIN_TRUNCATED_STEM_LENGTH = 5;
 
-/** Longer words are rarely a bare noun or a noun with one possessive ending. */
-const MAX_INSTRUMENTAL_BASE_LENGTH = 6;
-
 /** The lower-case words of `text`, least frequent first. */
 function sortWordsByFrequency(text: string): string[] {
   const counts = new Map<string, number>();
@@ -24,18 +21,22 @@ function sortWordsByFrequency(text: string): string[] {
 }
 
 /** The instrumental ending hides the hamza (сөзбен, жолмен), so rules cannot restore the vowels. */
-function inflectInstrumental(word: string): string {
-  if (/[жз]$/.test(word)) return `${word}бен`;
-  return /[бвгдкқпстфхцчш]$/.test(word) ? `${word}пен` : `${word}мен`;
+function inflectInstrumental(word: string): string[] {
+  // к, г, е, қ and ғ show the harmony by themselves; after и and ь the ending is unpredictable.
+  if (word.length < 2 || /[кгеқғиь]/.test(word)) return [];
+  if (/[аәоөұүыіяю]$/.test(word)) return [`${word}мен`];
+  const possessive = `${word}${/[әөүі][^аоұыя]*$/.test(word) ? 'і' : 'ы'}мен`;
+  if (/[жз]$/.test(word)) return [`${word}бен`, possessive];
+  if (/[стш]$/.test(word)) return [`${word}пен`, possessive];
+  if (/[лмнңру]$/.test(word)) return [`${word}мен`, possessive];
+  return [word.endsWith('й') ? `${word}мен` : `${word}пен`];
 }
 
 /** The words to cover, shortest first. Of homographs, a listed stem wins, then the most frequent. */
 function listWords(text: string, listedStems: Set<string>): string[] {
   const words = sortWordsByFrequency(text);
   const candidates = [
-    ...words
-      .filter((word) => word.length > 1 && word.length <= MAX_INSTRUMENTAL_BASE_LENGTH)
-      .map(inflectInstrumental),
+    ...words.flatMap(inflectInstrumental),
     ...words,
     ...words.filter((word) => listedStems.has(word)),
   ];

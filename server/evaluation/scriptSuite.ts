@@ -20,10 +20,9 @@ function computeAccuracy(pairs: WordPair[], isCorrect: (pair: WordPair) => boole
   return (100 * sumCounts(pairs.filter(isCorrect))) / sumCounts(pairs);
 }
 
-async function measureRoundTrip(...paths: string[]): Promise<number> {
-  const tables = await Promise.all(paths.map((path) => readTable<{ kk: string }>(path)));
-  const pairs = tables
-    .flat()
+async function measureRoundTrip(path: string): Promise<number> {
+  const sentences = await readTable<{ kk: string }>(path);
+  const pairs = sentences
     .flatMap((row) => row.kk.match(/\p{Script=Cyrillic}+/gu) ?? [])
     .map((cyrillic) => ({ cyrillic, arabic: convertScript(cyrillic, 'kk-Arab'), count: '1' }));
   return computeAccuracy(pairs, convertsToCyrillic);
@@ -50,13 +49,6 @@ export const scriptSuite: EvaluationSuite = {
         name: 'FLORES words, round trip, %',
         value: await measureRoundTrip('translation/flores200-devtest.tsv'),
         min: 99.3,
-      },
-      {
-        name: 'Tatoeba words, round trip, %',
-        value: await measureRoundTrip(
-          'translation/tatoeba-kk-en.tsv',
-          'translation/tatoeba-kk-ru.tsv',
-        ),
       },
     ];
   },

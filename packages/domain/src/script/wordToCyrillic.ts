@@ -57,7 +57,7 @@ function spellByStem(
 /** Whether the skeleton `suffix` can follow a short `stem`. */
 function acceptsSuffix(stem: string, suffix: string): boolean {
   if (!NATIVE_FRONT_STEM.test(stem)) return isSuffixChain(suffix);
-  if (/[аоқғ]/.test(suffix.replace(/хана.*/, ''))) return false;
+  if (/[аоқғ]|.бек/.test(suffix.replace(/хана.*/, ''))) return false;
   // Before the instrumental ending, a word with no other к, г or е is more often back: дамуымен.
   if (/^[^кге]+[мбп]ен$/.test(stem + suffix) && suffix !== '') return false;
   // Native roots also take derivational suffixes that isSuffixChain omits: көрермен, өтпелі.
