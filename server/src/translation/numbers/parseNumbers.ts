@@ -71,7 +71,7 @@ function combineValues(number: NumberSpan, next: NumberSpan, text: string): numb
   if (MULTIPLIER.test(text.slice(next.start))) {
     // In "two thousand three hundred", only the three is multiplied.
     const factor = number.value % next.value;
-    return factor > 0 ? number.value - factor + factor * next.value : undefined;
+    if (factor > 0) return number.value - factor + factor * next.value;
   }
   const nextMagnitude = 10 ** String(next.value).length;
   const hasRoom = number.value > 0 && number.value % nextMagnitude === 0;

@@ -10,6 +10,7 @@ const ONE_HALF: Idiom = [/(?<![\d/])1\/2(?![\d/])|二分之一|екіден бі
 const IDIOMS: ByLanguage<Idiom[]> = {
   kk: [
     [/екі есе (?=аз|кем|қысқар)/g, 'жартысы '],
+    [/(?:бірнеше|ондаған|жүздеген) (?:жүз|мың|милли\p{L}+)/gu, 'көп'],
     [/ширек (?=сағат)/g, '0.25 '],
     [/ юань (\S+) мао\p{L}*/gu, (mao) => ` бүтін ${mao} юань`],
   ],
@@ -33,6 +34,7 @@ const IDIOMS: ByLanguage<Idiom[]> = {
     [/quarter of an (?=hour)/g, '0.25 '],
     [/half past (\w+)/g, (hour) => `${hour}:30`],
     [/quarter past (\w+)/g, (hour) => `${hour}:15`],
+    [/(?:several|few) (?:hundred|thousand|[mb]illion)/g, 'many'],
     [/below zero/g, 'below'],
   ],
   ru: [

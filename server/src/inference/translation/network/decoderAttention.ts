@@ -1,5 +1,11 @@
 import type { Value } from '../../onnx/graphBuilder';
-import { CACHE_HEAD_COUNT, CONTROL_BIT_COUNT, HEAD_COUNT, HEAD_WIDTH } from '../modelDimensions';
+import {
+  CACHE_HEAD_COUNT,
+  CONTROL_BIT_COUNT,
+  HEAD_COUNT,
+  HEAD_WIDTH,
+  MODEL_WIDTH,
+} from '../modelDimensions';
 import { addAttention, addSourceMask, mergeHeads, splitHeads } from './attention';
 import { addLinear, createProjector } from './linear';
 import { NetworkContext } from './networkContext';
@@ -28,8 +34,10 @@ export function addSelfAttention(context: DecoderContext, input: Value, layerInd
   const { graph, rotateHeads } = context;
   const name = `dec_layers.${layerIndex}.self_attn`;
   const projectInput = createProjector(context, input);
+  const reshapeRows = (value: Value, rowShape: number[]): Value =>
+    graph.declareShape(graph.reshape(value, [-1, ...rowShape]), ['rowCount', ...rowShape]);
   const projectHeads = (matrixName: string, headCount: number): Value =>
-    graph.reshape(projectInput(`${name}.${matrixName}`), [-1, headCount, 1, HEAD_WIDTH]);
+    reshapeRows(projectInput(`${name}.${matrixName}`), [headCount, 1, HEAD_WIDTH]);
 
   const queries = addNormalization(context, projectHeads('q_proj', HEAD_COUNT), `${name}.q_norm`);
   const keys = addNormalization(
@@ -38,13 +46,14 @@ export function addSelfAttention(context: DecoderContext, input: Value, layerInd
     `${name}.k_norm`,
   );
   // The query heads of one key/value head form its query sequence, so the cache is not repeated.
-  const groupedShape = [-1, CACHE_HEAD_COUNT, HEAD_COUNT / CACHE_HEAD_COUNT, HEAD_WIDTH];
+  const groupedShape = [CACHE_HEAD_COUNT, HEAD_COUNT / CACHE_HEAD_COUNT, HEAD_WIDTH];
   const attended = addAttention(graph, {
-    queries: graph.reshape(rotateHeads(queries), groupedShape),
+    queries: reshapeRows(rotateHeads(queries), groupedShape),
     keys: extendCache(context, `keys${layerIndex}`, rotateHeads(keys)),
     values: extendCache(context, `values${layerIndex}`, projectHeads('v_proj', CACHE_HEAD_COUNT)),
   });
   const merged = graph.addNode('Reshape', [attended, graph.addNode('Shape', [input])]);
+  graph.declareShape(merged, ['sentenceCount', 'rowsPerSentence', MODEL_WIDTH]);
   return addLinear(context, merged, `${name}.o_proj`);
 }
 

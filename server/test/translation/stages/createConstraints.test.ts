@@ -1,0 +1,27 @@
+import { describe, expect, it } from 'vitest';
+import { createSentence } from '../../../src/translation/checks/sentence';
+import { createConstraints } from '../../../src/translation/stages/createConstraints';
+
+describe('createConstraints', () => {
+  const constraints = createConstraints(createSentence('二甲双胍12.5元。', 'zh'), 'kk');
+
+  it('requires the terms, the numbers and the currency', () => {
+    expect(constraints.requiredStems).toEqual(['метформин', '12,5', 'юан']);
+  });
+
+  it('bans only the other currencies', () => {
+    expect(constraints.bannedStrings).toContain('теңге');
+    expect(constraints.bannedStrings).not.toContain('юан');
+  });
+
+  it('finds a Kazakh term under its suffixes', () => {
+    const { requiredStems } = createConstraints(createSentence('Пенициллиндерден.', 'kk'), 'zh');
+    expect(requiredStems).toEqual(['青霉素']);
+  });
+
+  it('ignores a Chinese term inside another word', () => {
+    expect(
+      createConstraints(createSentence('阿富汗是发展中国家。', 'zh'), 'kk').requiredStems,
+    ).toEqual([]);
+  });
+});
