@@ -4,6 +4,7 @@ import torch
 
 from tuning.data import Direction, Pair, create_pairs, is_validation_row, read_rows
 from tuning.model import LANGUAGES
+from tuning.overlap import OverlapIndex
 from tuning.sampler import Sampler, imitate_informal_typing, select_training_rows
 
 HEADACHE = {
@@ -32,18 +33,20 @@ def test_direction_column_overrides_only_its_own_target():
 
 def test_excludes_validation_rows_from_training():
     rows = create_rows("row", 500)
-    training_rows = select_training_rows({"corpus": rows}, [])["corpus"]
+    training_rows = select_training_rows({"corpus": rows}, OverlapIndex([]))["corpus"]
     assert 0 < len(training_rows) < len(rows)
     assert not any(is_validation_row("corpus", row) for row in training_rows)
 
 
 def test_excludes_a_near_duplicate_of_an_evaluation_text():
-    assert select_training_rows({"corpus": [HEADACHE]}, ["从昨天开始头很疼！"]) == {"corpus": []}
+    index = OverlapIndex(["从昨天开始头很疼！"])
+    assert select_training_rows({"corpus": [HEADACHE]}, index) == {"corpus": []}
 
 
 def test_keeps_a_row_that_only_shares_words_with_an_evaluation_text():
     datasets = {"corpus": [HEADACHE]}
-    assert select_training_rows(datasets, ["我头很疼，还发烧。", "Тісім ауырып тұр."]) == datasets
+    index = OverlapIndex(["我头很疼，还发烧。", "Тісім ауырып тұр."])
+    assert select_training_rows(datasets, index) == datasets
 
 
 def test_informal_typing_keeps_question_marks_and_abbreviations():

@@ -26,16 +26,17 @@ class Batch:
 
 
 def select_training_rows(
-    datasets: dict[str, list[Row]], evaluation_texts: list[str]
+    datasets: dict[str, list[Row]], evaluation_index: OverlapIndex
 ) -> dict[str, list[Row]]:
     """Remove validation rows, and rows that resemble an evaluation text in any language."""
-    index = OverlapIndex(evaluation_texts)
     return {
         dataset: [
             row
             for row in rows
             if not is_validation_row(dataset, row)
-            and not any(index.has_near_duplicate(row[language]) for language in LANGUAGES)
+            and not any(
+                evaluation_index.has_near_duplicate(row[language]) for language in LANGUAGES
+            )
         ]
         for dataset, rows in datasets.items()
     }

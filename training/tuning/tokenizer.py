@@ -1,5 +1,6 @@
 """Text normalisation and the unigram tokenizer with byte fallback."""
 
+import functools
 import math
 import re
 import unicodedata
@@ -22,6 +23,7 @@ FULL_WIDTH_ALPHANUMERIC = re.compile(r"[\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]
 LATIN_APOSTROPHE = re.compile(r"(?<=[A-Za-z])[\u2018\u2019\u02bc`\u00b4](?=[A-Za-z])")
 
 
+@functools.cache
 def normalize_text(text: str, language: str) -> str:
     text = unicodedata.normalize("NFC", INVISIBLE.sub("", text))
     full_width = FULL_WIDTH_ALPHANUMERIC if language == "zh" else FULL_WIDTH

@@ -23,6 +23,7 @@ from tuning.checkpoint import (
 from tuning.data import Row, read_datasets, read_evaluation_texts
 from tuning.export import export_adapter
 from tuning.model import BaseModel, load_base_model, quantize_model
+from tuning.overlap import OverlapIndex
 from tuning.paths import CONTENT_DIRECTORY, EVALUATION_PATH, add_input_options, add_run_option
 from tuning.sampler import Sampler, select_training_rows
 from tuning.workers import StepResult, WorkerPool
@@ -70,7 +71,8 @@ class Trainer:
         )
         self._start_time = time.monotonic() - self._progress["elapsed_seconds"]
         self._stop_event = threading.Event()
-        self._inputs = self._read_inputs()
+        self._evaluation_index = OverlapIndex(read_evaluation_texts(EVALUATION_PATH))
+        self._datasets = read_datasets(CONTENT_DIRECTORY, options.general_path)
         self._sampler = self._create_sampler()
 
     def run_training(self) -> None:
@@ -83,7 +85,7 @@ class Trainer:
             mean_loss = self._run_interval()
             self._save_run()
             logger.info("loss=%.3f %s", mean_loss, format_progress(self._progress))
-            self._reload_inputs()
+            self._reload_datasets()
         logger.info("Stopped at %.0f%% of the time budget", 100 * self._get_elapsed_share())
 
     def _run_interval(self) -> float:
@@ -121,18 +123,14 @@ class Trainer:
         save_checkpoint(self._checkpoint, self._options.run_directory)
         export_adapter(self._checkpoint["adapter"], self._options.run_directory / SNAPSHOT_NAME)
 
-    def _read_inputs(self) -> tuple[dict[str, list[Row]], list[str]]:
+    def _reload_datasets(self) -> None:
         datasets = read_datasets(CONTENT_DIRECTORY, self._options.general_path)
-        return datasets, read_evaluation_texts(EVALUATION_PATH)
-
-    def _reload_inputs(self) -> None:
-        inputs = self._read_inputs()
-        if inputs != self._inputs:
-            self._inputs = inputs
+        if datasets != self._datasets:
+            self._datasets = datasets
             self._sampler = self._create_sampler()
 
     def _create_sampler(self) -> Sampler:
-        datasets = select_training_rows(*self._inputs)
+        datasets = select_training_rows(self._datasets, self._evaluation_index)
         logger.info("row_counts=%s", {dataset: len(rows) for dataset, rows in datasets.items()})
         return Sampler(datasets, self._checkpoint["seen_counts"])
 
