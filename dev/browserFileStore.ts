@@ -6,7 +6,7 @@ async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-/** Stands in for expo-file-system, which throws in a browser. Files are object URLs. */
+/** Stands in for expo-file-system, which throws in a browser. Its object URLs end with the page. */
 export const browserFileStore: FileStore = {
   createFormPart: ({ uri }) => fetchBlob(uri),
   async extractClip({ pack, byteOffset, byteLength }) {
@@ -14,4 +14,8 @@ export const browserFileStore: FileStore = {
     return URL.createObjectURL(packBlob.slice(byteOffset, byteOffset + byteLength, 'audio/mpeg'));
   },
   deleteFile: (uri) => URL.revokeObjectURL(uri),
+  storePhoto: (temporaryUri) => temporaryUri,
+  resolvePhotoUri: (storedUri) => storedUri,
+  deleteTemporaryFiles: () => undefined,
+  deleteAllPhotos: () => undefined,
 };

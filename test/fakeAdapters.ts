@@ -28,6 +28,20 @@ export function createFakeAdapters(): FakeAdapters {
       createFormPart: jest.fn(async () => new Blob(['audio'])),
       extractClip: jest.fn(async ({ byteOffset }) => `file:///cache/clip-${byteOffset}.mp3`),
       deleteFile: jest.fn(),
+      storePhoto: jest.fn((_uri, id) => `${id}.jpg`),
+      resolvePhotoUri: jest.fn((storedUri) => `file:///photos/${storedUri}`),
+      deleteTemporaryFiles: jest.fn(),
+      deleteAllPhotos: jest.fn(),
+    },
+    imagePicker: {
+      hasCameraPermission: jest.fn(async () => true),
+      requestCameraPermission: jest.fn(async () => true),
+      pickImage: jest.fn(async () => ({
+        uri: 'file:///cache/photo.jpg',
+        width: 1600,
+        height: 1200,
+      })),
+      recoverImage: jest.fn(async () => null),
     },
     recorder: {
       hasPermission: jest.fn(async () => true),

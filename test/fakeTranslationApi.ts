@@ -4,6 +4,8 @@ import { pinyin } from 'pinyin-pro';
 import type { TranslationApi } from '@/api/translationApi';
 import type { Network } from '@/services/network';
 
+import { SAMPLE_PHOTO_READINGS } from './samplePhotoReadings';
+
 export const FAKE_TRANSCRIPTS: Record<Language, string> = {
   'kk-Arab': 'باسىم اۋىرادى',
   'kk-Cyrl': 'Басым ауырады',
@@ -35,6 +37,7 @@ export function createFakeTranslationApi(network: Network): jest.MockedObject<Tr
     transcribeSpeech: jest.fn((_uri, language) =>
       respondWith({ text: FAKE_TRANSCRIPTS[language] }),
     ),
+    readPhoto: jest.fn((_uri, mode) => respondWith(SAMPLE_PHOTO_READINGS[mode])),
     sendFeedback: jest.fn(({ id = 'generated' }) => respondWith({ id })),
   };
   return jest.mocked(api);

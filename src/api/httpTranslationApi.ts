@@ -1,4 +1,8 @@
-import { TRANSCRIBE_TIMEOUT_MS, TRANSLATE_TIMEOUT_MS } from '@tildes/domain/limits';
+import {
+  PHOTO_TIMEOUT_MS,
+  TRANSCRIBE_TIMEOUT_MS,
+  TRANSLATE_TIMEOUT_MS,
+} from '@tildes/domain/limits';
 import axios, { AxiosError, HttpStatusCode, isAxiosError, type AxiosResponse } from 'axios';
 
 import type { FileStore } from '@/services/fileStore';
@@ -11,6 +15,12 @@ const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT]
 
 // Without this header, axios labels React Native's FormData as URL-encoded and Android refuses it.
 const MULTIPART_HEADERS = { 'Content-Type': 'multipart/form-data' };
+
+function createForm(fields: Record<string, string | Blob>): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  return form;
+}
 
 function classifyError(error: unknown): ApiFailure {
   if (!isAxiosError(error)) return 'failed';
@@ -45,14 +55,18 @@ export function createHttpTranslationApi(
     translateText: (request, signal) =>
       sendRequest(() => client.post('/translate', request, { signal })),
 
-    transcribeSpeech: (uri, language, signal) =>
+    transcribeSpeech: (uri, lang, signal) =>
       sendRequest(async () => {
         const audio = await files.createFormPart({ uri, name: 'speech.m4a', type: 'audio/mp4' });
-        const form = new FormData();
-        form.append('lang', language);
-        form.append('audio', audio);
         const options = { signal, headers: MULTIPART_HEADERS, timeout: TRANSCRIBE_TIMEOUT_MS };
-        return client.post('/transcribe', form, options);
+        return client.post('/transcribe', createForm({ lang, audio }), options);
+      }),
+
+    readPhoto: (uri, mode, signal) =>
+      sendRequest(async () => {
+        const image = await files.createFormPart({ uri, name: 'photo.jpg', type: 'image/jpeg' });
+        const options = { signal, headers: MULTIPART_HEADERS, timeout: PHOTO_TIMEOUT_MS };
+        return client.post('/photo', createForm({ mode, image }), options);
       }),
 
     sendFeedback: (request, signal) =>

@@ -1,10 +1,13 @@
 import type { Language } from '@tildes/domain/languages';
 
-import type { components } from './generated/schema';
+import type { components, paths } from './generated/schema';
 
 type Schemas = components['schemas'];
 
 export type Translation = Schemas['TranslateResponse'];
+export type PhotoMode =
+  paths['/photo']['post']['requestBody']['content']['multipart/form-data']['mode'];
+export type PhotoReading = Schemas['PhotoResponse'];
 
 export type ApiFailure = 'offline' | 'timeout' | 'busy' | 'failed';
 export type ApiResult<Value> = { isOk: true; value: Value } | { isOk: false; failure: ApiFailure };
@@ -20,6 +23,11 @@ export interface TranslationApi {
     language: Language,
     signal: AbortSignal,
   ) => Promise<ApiResult<Schemas['TranscribeResponse']>>;
+  readPhoto: (
+    imageUri: string,
+    mode: PhotoMode,
+    signal: AbortSignal,
+  ) => Promise<ApiResult<PhotoReading>>;
   sendFeedback: (
     request: Schemas['FeedbackRequest'],
     signal: AbortSignal,

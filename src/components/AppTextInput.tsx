@@ -1,12 +1,10 @@
-import type { Language } from '@tildes/domain/languages';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { getTypedLanguage } from '@/i18n/getTypedLanguage';
 import { useI18n } from '@/i18n/useI18n';
 import { MAX_SYSTEM_FONT_SCALE, useTypography, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
-
-const ARABIC_LETTER = /[\u0621-\u06D5]/;
 
 export interface AppTextInputProps extends TextInputProps {
   /** Read by screen readers. */
@@ -16,16 +14,11 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** People type in any script, so the font and direction follow the text and not the picker. */
-function getTypedLanguage(text: string, placeholderLanguage: Language): Language {
-  if (text === '') return placeholderLanguage;
-  return ARABIC_LETTER.test(text) ? 'kk-Arab' : 'en';
-}
-
 /** A text input without a frame, in the app's typography. */
 export function AppTextInput({ label, variant, style, ...props }: AppTextInputProps): ReactNode {
   const colors = useColors();
-  const language = getTypedLanguage(props.value, useI18n().language);
+  const interfaceLanguage = useI18n().language;
+  const language = props.value === '' ? interfaceLanguage : getTypedLanguage(props.value);
   const { lineHeight, ...font } = useTypography(language, { variant });
   const textAlign = language === 'kk-Arab' ? 'right' : 'left';
 

@@ -13,6 +13,8 @@ interface NoticeProps {
   message: string;
   color?: StatusColor;
   icon?: IconName;
+  /** For a notice that is always on the screen. */
+  isCompact?: boolean;
   /** Chips that offer the next step. */
   children?: ReactNode;
 }
@@ -21,17 +23,19 @@ export function Notice({
   message,
   color = 'warning',
   icon = 'information-circle',
+  isCompact = false,
   children,
 }: NoticeProps): ReactNode {
   const backgroundColor = useColors()[`${color}Tint`];
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
+    <View style={[styles.notice, isCompact && styles.compact, { backgroundColor }]}>
       <Row gap={10}>
         <Icon name={icon} color={color} />
         <AppText
           role="alert"
           aria-live="polite"
-          variant="label"
+          variant={isCompact ? 'caption' : 'label'}
+          weight="500"
           color={color}
           style={layoutStyles.fill}
         >
@@ -45,4 +49,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.control },
+  compact: { paddingVertical: SPACING.sm },
 });

@@ -14,7 +14,12 @@ import { Chip } from './Chip';
 
 interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: {
+    label: string;
+    onPress: () => void;
+    /** Called when the toast ends without the action having been pressed. */
+    onExpire?: () => void;
+  };
 }
 
 const SHORT_DURATION_MS = 2000;
@@ -28,12 +33,18 @@ resetOnErasure(toastStore);
 
 /** Shows a brief message in place of the current one. */
 export function showToast(message: string, action?: Toast['action']): void {
+  expireToast();
   toastStore.setState({ toast: { message, action } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 function hideToast(): void {
   toastStore.setState({ toast: null });
+}
+
+function expireToast(): void {
+  toastStore.getState().toast?.action?.onExpire?.();
+  hideToast();
 }
 
 export function ToastHost(): ReactNode {
@@ -44,7 +55,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (toast === null) return;
     const isShort = !toast.action && toast.message.length <= MAX_SHORT_MESSAGE_LENGTH;
-    const timer = setTimeout(hideToast, isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
+    const timer = setTimeout(expireToast, isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -7,6 +7,7 @@ import type { Player } from './audio/player';
 import type { Recorder } from './audio/recorder';
 import type { SpeechSynthesizer } from './audio/speechSynthesizer';
 import type { FileStore } from './fileStore';
+import type { ImagePicker } from './imagePicker';
 import type { Network } from './network';
 import { useAppStateChange } from './useAppStateChange';
 
@@ -15,6 +16,7 @@ export interface Adapters {
   api: TranslationApi;
   network: Network;
   files: FileStore;
+  imagePicker: ImagePicker;
   recorder: Recorder;
   player: Player;
   synthesizer: SpeechSynthesizer;

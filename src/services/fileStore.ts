@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 /** One whole MP3 file inside a bundled pack of concatenated files. */
 export interface AudioClip {
@@ -22,7 +22,22 @@ export interface FileStore {
   extractClip: (clip: AudioClip) => Promise<string>;
   /** Does nothing if the file does not exist. */
   deleteFile: (uri: string) => void;
+  /**
+   * Moves a temporary image to permanent storage. Returns a URI for `resolvePhotoUri`, which is
+   * relative because iOS moves the app's directories with each update.
+   */
+  storePhoto: (temporaryUri: string, id: string) => string;
+  resolvePhotoUri: (storedUri: string) => string;
+  /** Deletes recordings and images that are left in the cache, as after a crash. */
+  deleteTemporaryFiles: () => void;
+  deleteAllPhotos: () => void;
 }
+
+/**
+ * What expo-audio, the image picker, the image manipulator and `extractClip` put in the cache. The
+ * rest of it is the system's, or copies of bundled assets that are in use.
+ */
+const TEMPORARY_ENTRY_NAME = /^(Audio|ExpoAudio|ImagePicker|ImageManipulator|clip-.*)$/;
 
 let extractedClipCount = 0;
 
@@ -39,14 +54,34 @@ async function extractClip({ pack, byteOffset, byteLength }: AudioClip): Promise
   }
 }
 
-function deleteFile(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.document, 'photos');
+}
+
+function storePhoto(temporaryUri: string, id: string): string {
+  const fileName = `${id}.jpg`;
+  getPhotoDirectory().create({ idempotent: true });
+  new File(temporaryUri).move(new File(getPhotoDirectory(), fileName));
+  return fileName;
+}
+
+function deleteTemporaryFiles(): void {
+  for (const entry of Paths.cache.list()) {
+    if (TEMPORARY_ENTRY_NAME.test(entry.name)) entry.delete();
+  }
 }
 
 export const expoFileStore: FileStore = {
   // React Native's FormData takes this descriptor in place of a Blob and streams the file natively.
   createFormPart: async (file) => file as unknown as Blob,
   extractClip,
-  deleteFile,
+  deleteFile: (uri) => deleteIfExists(new File(uri)),
+  storePhoto,
+  resolvePhotoUri: (storedUri) => new File(getPhotoDirectory(), storedUri).uri,
+  deleteTemporaryFiles,
+  deleteAllPhotos: () => deleteIfExists(getPhotoDirectory()),
 };

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 
 import { LoadStatusView } from '@/components/LoadStatusView';
 import { Screen } from '@/components/Screen';
+import { LockScreen } from '@/screens/account/LockScreen';
+import { useIsLocked } from '@/screens/account/pinLock';
+import { useFeedbackRetry } from '@/screens/feedback/feedbackQueue';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 import { useSettings } from '@/storage/settings';
 
@@ -20,15 +23,25 @@ export function ErrorScreen({ retry }: { retry: () => void }): ReactNode {
   );
 }
 
+/** While the app is locked no navigator exists, so no link can open a screen behind the lock. */
+function GuardedNavigator(): ReactNode {
+  const isLocked = useIsLocked();
+  const isFirstLaunch = useSettings((settings) => settings.uiLang === null);
+
+  if (isLocked) return <LockScreen />;
+  if (isFirstLaunch) return <WelcomeScreen />;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
 export function RootLayout(): ReactNode {
   const { status, retryStartup } = useStartup();
-  const isFirstLaunch = useSettings((settings) => settings.uiLang === null);
+  useFeedbackRetry();
 
   if (status === 'loading') return null;
   if (status === 'failed') return <ErrorScreen retry={retryStartup} />;
   return (
     <AppFrame>
-      {isFirstLaunch ? <WelcomeScreen /> : <Stack screenOptions={{ headerShown: false }} />}
+      <GuardedNavigator />
     </AppFrame>
   );
 }

@@ -13,6 +13,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 const TABS = [
   { routeName: 'index', icon: 'language', title: 'shell.translateTab' },
   { routeName: 'conversation', icon: 'chatbubbles', title: 'shell.conversationTab' },
+  { routeName: 'photo', icon: 'camera', title: 'shell.photoTab' },
   { routeName: 'settings', icon: 'settings', title: 'shell.settingsTab' },
 ] as const;
 

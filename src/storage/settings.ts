@@ -16,6 +16,7 @@ export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 export const FONT_SIZES = ['S', 'M', 'L', 'XL'] as const;
 export const BUBBLE_COLOR_NAMES = ['blue', 'green', 'yellow', 'pink'] as const;
 export const PAGE_COLOR_NAMES = ['grey', 'blue', 'green', 'pink'] as const;
+export const PHOTO_MODES = ['general', 'lab', 'bill'] as const;
 export const SPEECH_RATE_RANGE = { min: 0.5, max: 2 };
 
 const languagePairSchema = z
@@ -46,6 +47,7 @@ const settingsSchema = z.object({
   translateLanguages: languagePairSchema,
   /** `source` is the bottom half of the Conversation screen, `target` the top half. */
   conversationLanguages: languagePairSchema,
+  photoMode: z.enum(PHOTO_MODES).catch('lab'),
   pinHash: z.string().nullable().catch(null),
   failedTries: z.int().min(0).catch(0),
   lockUntil: z.iso.datetime().nullable().catch(null),

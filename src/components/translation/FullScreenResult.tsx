@@ -1,16 +1,15 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useI18n } from '@/i18n/useI18n';
 import type { SavedTranslation } from '@/storage/history';
-import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import { SpeakButton } from '../audio/SpeakButton';
 import { Button } from '../Button';
+import { FullScreenModal } from '../FullScreenModal';
 import { IconButton } from '../IconButton';
 import { LanguageScope } from '../LanguageScope';
 import { Row } from '../Row';
@@ -26,9 +25,7 @@ interface FullScreenResultProps {
 
 /** A translation alone, in large type, for showing to someone else. */
 export function FullScreenResult({ entry, onClose }: FullScreenResultProps): ReactNode {
-  const { t, language } = useI18n();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { t } = useI18n();
   const [isFlipped, setIsFlipped] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -37,47 +34,36 @@ export function FullScreenResult({ entry, onClose }: FullScreenResultProps): Rea
   const fitsDisplaySize = targetLang === 'zh' && text.length <= MAX_DISPLAY_TEXT_LENGTH;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <LanguageScope
-        language={language}
-        style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
-        <View style={[layoutStyles.fill, isFlipped && layoutStyles.rotated]}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <ResultText
-              text={text}
-              language={targetLang}
-              pinyin={pinyin}
-              variant={fitsDisplaySize ? 'display' : 'resultLarge'}
-            />
-            {isUnverified && (
-              <LanguageScope language={targetLang}>
-                <UnverifiedNotice reader="listener" />
-              </LanguageScope>
-            )}
-          </ScrollView>
-        </View>
-        <Row style={styles.actions}>
-          <SpeakButton text={text} language={targetLang} disabled={isUnverified} />
-          <Button label={t('common.close')} onPress={onClose} style={layoutStyles.fill} />
-          <IconButton
-            icon="sync-outline"
-            label={t('translate.flipText')}
-            onPress={() => setIsFlipped(!isFlipped)}
+    <FullScreenModal onClose={onClose}>
+      <View style={[layoutStyles.fill, isFlipped && layoutStyles.rotated]}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <ResultText
+            text={text}
+            language={targetLang}
+            pinyin={pinyin}
+            variant={fitsDisplaySize ? 'display' : 'resultLarge'}
           />
-        </Row>
-      </LanguageScope>
-    </Modal>
+          {isUnverified && (
+            <LanguageScope language={targetLang}>
+              <UnverifiedNotice reader="listener" />
+            </LanguageScope>
+          )}
+        </ScrollView>
+      </View>
+      <Row style={styles.actions}>
+        <SpeakButton text={text} language={targetLang} disabled={isUnverified} />
+        <Button label={t('common.close')} onPress={onClose} style={layoutStyles.fill} />
+        <IconButton
+          icon="sync-outline"
+          label={t('translate.flipText')}
+          onPress={() => setIsFlipped(!isFlipped)}
+        />
+      </Row>
+    </FullScreenModal>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  page: { flex: 1, backgroundColor: colors.card },
+const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl, gap: SPACING.lg },
   actions: { padding: SPACING.lg },
-}));
+});

@@ -2,10 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { LoadStatusView } from '@/components/LoadStatusView';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { BackHeader } from '@/components/ScreenHeader';
-import { StatusView } from '@/components/StatusView';
 import { TranslationCard } from '@/components/translation/TranslationCard';
 import { formatDay } from '@/i18n/formatDate';
 import { useI18n } from '@/i18n/useI18n';
@@ -28,17 +27,8 @@ export function HistoryEntryScreen(): ReactNode {
   const { status, records } = useRecords(historyRepository);
   const entry = records.get(id);
 
-  if (!entry) {
-    return (
-      <Screen header={<BackHeader title={t('history.title')} />}>
-        {status === 'ready' ? (
-          <StatusView icon="trash" title={t('history.entryMissing')} />
-        ) : (
-          <LoadStatusView status={status} onRetry={historyRepository.loadRecords} />
-        )}
-      </Screen>
-    );
-  }
+  if (!entry)
+    return <MissingRecordScreen status={status} onRetry={historyRepository.loadRecords} />;
   return (
     <Screen
       header={<BackHeader title={formatDay(new Date(entry.createdAt), t)} />}

@@ -1,19 +1,21 @@
 import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { CardSegment } from '@/components/CardSegment';
 import { FavouriteButton } from '@/components/FavouriteButton';
 import { SectionTitle } from '@/components/SectionTitle';
 import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { formatDay } from '@/i18n/formatDate';
 import { useI18n } from '@/i18n/useI18n';
+import { deletePhotoJob } from '@/services/photoJobs';
+import { useServices } from '@/services/ServicesProvider';
 import { historyRepository, toggleFavourite } from '@/storage/history';
-import { createStyleHook } from '@/theme/createStyleHook';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { EntryCaption } from './EntryCaption';
 import type { HistoryRow } from './historyRows';
@@ -26,7 +28,7 @@ export const HistoryListItem = memo(function HistoryListItem({
   isLastOfDay,
 }: HistoryRow): ReactNode {
   const { t } = useI18n();
-  const styles = useStyles();
+  const { files } = useServices();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwipedOpen = useRef(false);
   // The list recycles items, and an open delete button must not carry over to another entry.
@@ -37,19 +39,26 @@ export const HistoryListItem = memo(function HistoryListItem({
 
   function openEntry(): void {
     if (isSwipedOpen.current) swipeable.current?.close();
-    else router.navigate(`/history/${entry.id}`);
+    else router.navigate(entry.mode === 'photo' ? `/photos/${entry.id}` : `/history/${entry.id}`);
   }
 
   async function deleteEntry(): Promise<void> {
     if (!(await historyRepository.deleteRecord(entry.id))) return;
-    const restoreEntry = (): void => void historyRepository.saveRecord(entry);
-    showToast(t('history.deleted'), { label: t('common.undo'), onPress: restoreEntry });
+    showToast(t('history.deleted'), {
+      label: t('common.undo'),
+      onPress: () => historyRepository.saveRecord(entry),
+      onExpire: () => entry.mode === 'photo' && deletePhotoJob(files, entry.id),
+    });
   }
 
   return (
-    <View style={[styles.item, isFirstOfDay && styles.firstItem]}>
-      {isFirstOfDay && <SectionTitle>{formatDay(new Date(entry.createdAt), t)}</SectionTitle>}
-      <View style={[styles.card, isFirstOfDay && styles.cardTop, isLastOfDay && styles.cardBottom]}>
+    <>
+      {isFirstOfDay && (
+        <View style={styles.dayTitle}>
+          <SectionTitle>{formatDay(new Date(entry.createdAt), t)}</SectionTitle>
+        </View>
+      )}
+      <CardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <SwipeToDelete
           ref={swipeable}
           onDelete={deleteEntry}
@@ -86,21 +95,13 @@ export const HistoryListItem = memo(function HistoryListItem({
             style={styles.favourite}
           />
         </SwipeToDelete>
-      </View>
-    </View>
+      </CardSegment>
+    </>
   );
 });
 
-const useStyles = createStyleHook((colors) => ({
-  item: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
-  firstItem: { paddingTop: SPACING.md },
-  card: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colors.border },
-  cardTop: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  cardBottom: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+const styles = StyleSheet.create({
+  dayTitle: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   content: {
     gap: 2,
     paddingVertical: SPACING.md,
@@ -109,4 +110,4 @@ const useStyles = createStyleHook((colors) => ({
   },
   badge: { alignSelf: 'flex-start' },
   favourite: { position: 'absolute', top: 2, end: 2 },
-}));
+});

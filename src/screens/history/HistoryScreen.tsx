@@ -12,11 +12,12 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useI18n } from '@/i18n/useI18n';
 import { historyRepository } from '@/storage/history';
 import { useRecords } from '@/storage/recordRepository';
+import { sortNewestFirst } from '@/storage/sortNewestFirst';
 import { SPACING } from '@/theme/tokens';
 
 import { EmptyHistory } from './EmptyHistory';
 import { HistoryListItem } from './HistoryListItem';
-import { buildHistoryRows, sortNewestFirst, type HistoryFilter } from './historyRows';
+import { buildHistoryRows, type HistoryFilter } from './historyRows';
 
 const FILTERS: HistoryFilter[] = ['all', 'favourites'];
 

@@ -20,11 +20,6 @@ function getSearchKey(entry: HistoryEntry): string {
   return searchKey;
 }
 
-export function sortNewestFirst(entries: Iterable<HistoryEntry>): HistoryEntry[] {
-  // ISO timestamps sort as plain strings.
-  return [...entries].sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
-}
-
 /** Filters sorted entries and marks where each local day begins and ends. */
 export function buildHistoryRows(
   sortedEntries: HistoryEntry[],

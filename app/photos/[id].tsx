@@ -1,0 +1,1 @@
+export { PhotoJobScreen as default } from '@/screens/photo/PhotoJobScreen';

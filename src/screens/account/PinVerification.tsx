@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/useI18n';
+import { playHaptic } from '@/services/haptics';
+import { useSettings } from '@/storage/settings';
+
+import { PinEntry, type PinEntryProps } from './PinEntry';
+import { MAX_FAILED_TRIES, verifyPin } from './pinLock';
+import { useLockoutSeconds } from './useLockoutSeconds';
+
+interface PinVerificationProps extends Pick<PinEntryProps, 'prompt' | 'children'> {
+  onVerified?: () => void;
+}
+
+/** Asks for the current PIN, with the remaining tries and the lockout's countdown. */
+export function PinVerification({ onVerified, ...entryProps }: PinVerificationProps): ReactNode {
+  const { t } = useI18n();
+  const failedTries = useSettings((settings) => settings.failedTries);
+  const lockoutSeconds = useLockoutSeconds();
+
+  function getError(): string | undefined {
+    if (lockoutSeconds > 0) return t('account.lockedOut', { seconds: lockoutSeconds });
+    if (failedTries > 0) return t('account.wrongPin', { count: MAX_FAILED_TRIES - failedTries });
+    return undefined;
+  }
+
+  async function submitPin(pin: string): Promise<void> {
+    if (await verifyPin(pin)) onVerified?.();
+    else playHaptic('error');
+  }
+
+  return (
+    <PinEntry
+      {...entryProps}
+      error={getError()}
+      isDisabled={lockoutSeconds > 0}
+      onSubmit={submitPin}
+    />
+  );
+}

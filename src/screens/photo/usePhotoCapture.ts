@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '@/services/ServicesProvider';
+import type { ImageSource, PickedImage } from '@/services/imagePicker';
+import { createPhotoJob, runPhotoJob } from '@/services/photoJobs';
+import { useAppStateChange } from '@/services/useAppStateChange';
+import { MAX_PHOTO_JOBS, photoJobRepository } from '@/storage/photoJobs';
+import { getSettings } from '@/storage/settings';
+
+export type CaptureStatus = 'idle' | 'picking' | 'cameraDenied' | 'pickFailed' | 'tooManyPhotos';
+
+interface PhotoCapture {
+  status: CaptureStatus;
+  /** Gets an image, starts a job for it in the selected mode and opens the job's screen. */
+  capturePhoto: (source: ImageSource) => void;
+}
+
+export function usePhotoCapture(): PhotoCapture {
+  const { api, files, imagePicker } = useServices();
+  const [status, setStatus] = useState<CaptureStatus>('idle');
+
+  function startJob(image: PickedImage | null): void {
+    if (image === null) return;
+    const job = createPhotoJob(files, image, getSettings().photoMode);
+    void runPhotoJob(api, files, job);
+    router.navigate(`/photos/${job.id}`);
+  }
+
+  async function pickAndStartJob(source: ImageSource): Promise<CaptureStatus> {
+    if ((await photoJobRepository.countStoredRecords()) >= MAX_PHOTO_JOBS) return 'tooManyPhotos';
+    if (source === 'camera' && !(await imagePicker.requestCameraPermission()))
+      return 'cameraDenied';
+    startJob(await imagePicker.pickImage(source));
+    return 'idle';
+  }
+
+  function capturePhoto(source: ImageSource): void {
+    setStatus('picking');
+    pickAndStartJob(source).then(setStatus, () => setStatus('pickFailed'));
+  }
+
+  const startRecoveredJob = useEffectEvent(startJob);
+  useEffect(() => {
+    imagePicker
+      .recoverImage()
+      .then((image) => startRecoveredJob(image))
+      .catch(() => setStatus('pickFailed'));
+  }, [imagePicker]);
+
+  useAppStateChange('active', async () => {
+    if (status === 'cameraDenied' && (await imagePicker.hasCameraPermission())) setStatus('idle');
+  });
+
+  return { status, capturePhoto };
+}
