@@ -1,9 +1,11 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
 import type { Engines } from '../src/engines';
 import type { Engine } from '../src/inference/engine';
+import { decodeImage } from '../src/inference/ocr/decodeImage';
 import type { SpeechRecognizer } from '../src/inference/speech/speechRecognizer';
 import type { Hypothesis, TranslationTask } from '../src/inference/translation/translator';
 import { runTranscriptionTask } from '../src/transcription/transcriptionTask';
+import { createOcrPage } from './createOcrPage';
 
 export const STAND_IN_TRANSCRIPTS: Record<SpokenLanguage, string> = {
   kk: 'Менің басым ауырып тұр.',
@@ -11,6 +13,13 @@ export const STAND_IN_TRANSCRIPTS: Record<SpokenLanguage, string> = {
   en: 'Please sit down.',
   ru: 'Садитесь, пожалуйста.',
 };
+
+const SAMPLE_PAGE = createOcrPage(`
+钾        7.2     mmol/L    3.5-5.5
+
+项目                                    金额
+门诊挂号                                10.00
+门诊换药                                25.50`);
 
 const recognizer: SpeechRecognizer = {
   recognizeSpeech: async ({ language }) => STAND_IN_TRANSCRIPTS[language],
@@ -29,8 +38,12 @@ export function createStandInEngine<Task, Result>(
   return { model: 'stand-in', isReady: () => true, run, close: async () => {} };
 }
 
-/** Engines that need no model files and run in the calling process. Audio is really decoded. */
+/** Engines that need no model files and run in the calling process. Uploads are really decoded. */
 export const STAND_IN_ENGINES: Engines = {
   speech: createStandInEngine((task) => runTranscriptionTask(recognizer, task)),
   translation: createStandInEngine(reverseSentences),
+  photo: createStandInEngine(async ({ image }) => {
+    await decodeImage(image);
+    return SAMPLE_PAGE;
+  }),
 };

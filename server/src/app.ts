@@ -10,6 +10,7 @@ import { handleError } from './http/errors';
 import { createRateLimiter } from './http/rateLimiter';
 import { createRequestLogger } from './http/requestLogger';
 import type { TaskContext } from './inference/pool/taskContext';
+import { createPhotoRouter } from './photo/photoRouter';
 import { ServiceError } from './serviceError';
 import { createTranscriptionRouter } from './transcription/transcriptionRouter';
 import { createTranslationService } from './translation/createTranslationService';
@@ -52,6 +53,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRateLimiter(config.rateLimitPerMinute));
   app.use(createTranslationRouter(bindTranslationService));
   app.use(createTranscriptionRouter(engines.speech));
+  app.use(createPhotoRouter(engines.photo, bindTranslationService));
   app.use(createFeedbackRouter(feedbackRepository));
   app.use(() => {
     throw new ServiceError('not_found', 'No route matches the method and path.');

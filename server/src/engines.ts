@@ -6,6 +6,7 @@ import type { Engine } from './inference/engine';
 import { downloadMissingFiles } from './inference/models/downloadMissingFiles';
 import { SPEECH_MODEL, TRANSLATION_MODEL, type ModelSource } from './inference/models/modelSources';
 import { createProgressPrinter } from './inference/models/progressPrinter';
+import type { OcrPage, OcrTask } from './inference/ocr/ocrPage';
 import { WorkerPool } from './inference/pool/workerPool';
 import type { Hypothesis, TranslationTask } from './inference/translation/translator';
 import { ADAPTER_PATH, resolveWorkerFile } from './paths';
@@ -14,6 +15,7 @@ import type { TranscriptionTask } from './transcription/transcriptionTask';
 interface EngineTypes {
   speech: { task: TranscriptionTask; result: string };
   translation: { task: TranslationTask; result: Hypothesis[][] };
+  photo: { task: OcrTask; result: OcrPage };
 }
 
 export type EngineName = keyof EngineTypes;
@@ -41,6 +43,7 @@ const ENGINE_DEFINITIONS: Record<EngineName, EngineDefinition> = {
     workerFile: resolveWorkerFile('translation/translationWorker'),
     source: TRANSLATION_MODEL,
   },
+  photo: { model: 'PP-OCRv4', workerFile: resolveWorkerFile('photo/photoWorker') },
 };
 
 /** Calls `createEngine` for every engine concurrently. */

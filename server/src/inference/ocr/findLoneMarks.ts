@@ -1,0 +1,81 @@
+import { cropRegion } from './crop';
+import type { Bitmap } from './decodeImage';
+import { findComponents } from './findComponents';
+import { enclosePoints, getImageRegion, getRegionOffset, type Region } from './region';
+import { computeMedian, findMinimum } from './statistics';
+
+const MAP_LINE_HEIGHT = 28;
+const INK_LEVEL = 175;
+const MAX_MARK_COUNT = 100;
+// Lengths are in line heights.
+const MIN_MARK_SIZE = 0.18;
+const MAX_ROW_DISTANCE = 20;
+const MAX_ROW_OFFSET = 0.35;
+const CLEARANCE = 0.2;
+
+/** Finds cells of one small character (↑, -, +, 0, %), which the detector often misses. */
+export function findLoneMarks(image: Bitmap, regions: Region[]): Region[] {
+  if (regions.length === 0) return [];
+  const lineHeight = computeMedian(regions.map(({ height }) => height));
+  const angle = computeMedian(regions.map((region) => region.angle));
+  const scale = Math.min(1, MAP_LINE_HEIGHT / lineHeight);
+  const map = cropRegion(
+    image,
+    getImageRegion(image),
+    Math.ceil(image.width * scale),
+    Math.ceil(image.height * scale),
+  );
+  return findComponents(
+    map.planes[0],
+    map.width,
+    (value) => value < INK_LEVEL,
+    MAP_LINE_HEIGHT ** 2,
+  )
+    .map((points) =>
+      enclosePoints(
+        points.map(({ x, y }) => ({
+          x: ((x + 0.5) * image.width) / map.width,
+          y: ((y + 0.5) * image.height) / map.height,
+        })),
+        angle,
+      ),
+    )
+    .filter(
+      ({ width, height }) =>
+        Math.max(width, height) > MIN_MARK_SIZE * lineHeight &&
+        Math.max(width, height) < lineHeight,
+    )
+    .filter(
+      (mark) =>
+        isIsolated(image, mark, CLEARANCE * lineHeight) && isBesideText(mark, regions, lineHeight),
+    )
+    .slice(0, MAX_MARK_COUNT)
+    .map((mark) => ({
+      ...mark,
+      width: mark.width + 3 * CLEARANCE * lineHeight,
+      height: lineHeight,
+    }));
+}
+
+function isIsolated(image: Bitmap, mark: Region, clearance: number): boolean {
+  const [innerCount, outerCount] = [1, clearance].map((margin) => {
+    const [width, height] = [mark.width, mark.height].map(
+      (side) => Math.ceil(side) + 2 * Math.ceil(margin),
+    );
+    const [plane] = cropRegion(image, { ...mark, width, height }, width, height).planes;
+    return plane.reduce((count, value) => count + Number(value < INK_LEVEL), 0);
+  });
+  return outerCount <= 1.1 * innerCount;
+}
+
+/** True for a mark that lies outside every region but on the line of one. */
+function isBesideText(mark: Region, regions: Region[], lineHeight: number): boolean {
+  const offsets = regions.map((region) => {
+    const { x, y } = getRegionOffset(region, mark);
+    return { gap: Math.abs(x) - region.width / 2, shift: Math.abs(y) / region.height };
+  });
+  const nearest = findMinimum(offsets, ({ gap, shift }) =>
+    shift < (gap < 0 ? 0.6 : MAX_ROW_OFFSET) ? gap : Infinity,
+  );
+  return nearest !== undefined && nearest.gap > 0 && nearest.gap < MAX_ROW_DISTANCE * lineHeight;
+}

@@ -1,0 +1,52 @@
+import { convertFenToYuan } from '@tildes/domain/bill/amount';
+import type { TextSpan } from '../layout/textSpan';
+import { translateName, type Phrase } from '../names/translateName';
+import type { BillRow, PhotoResponse } from '../photoSchema';
+import { joinWrappedNames } from '../table/joinWrappedNames';
+import { selectItemEntries, splitBillEntries } from './billEntries';
+import { tokenizeBillRow } from './billTokens';
+import { chooseTotal, listTotalReadings } from './printedTotals';
+import { AMOUNT_RULES, readCharge } from './readCharge';
+import { removeSubtotals, sumCharges } from './removeSubtotals';
+
+export interface ParsedBillRow extends Pick<BillRow, 'qty' | 'amount' | 'isUncertain'> {
+  name: Phrase;
+  span: TextSpan;
+}
+
+interface ParsedBill extends Pick<PhotoResponse, 'printedTotal' | 'isTotalUncertain'> {
+  billRows: ParsedBillRow[];
+}
+
+export function parseBill(rows: TextSpan[]): ParsedBill {
+  const tokenRows = rows.map(tokenizeBillRow);
+  joinWrappedNames(tokenRows);
+  const tokens = tokenRows.flat();
+  const labels = tokens.filter(({ kind }) => kind === 'label');
+  const entries = tokenRows.flatMap(splitBillEntries);
+  const items = selectItemEntries(entries, tokens);
+  const totalReadings = listTotalReadings(entries, tokens);
+  const totalsFen = totalReadings.map(({ fen }) => fen);
+
+  const alternatives = AMOUNT_RULES.map((rule) =>
+    removeSubtotals(
+      items.map((item) => readCharge(item, labels, rule)),
+      totalsFen,
+    ),
+  );
+  const balancedCharges = alternatives.find((charges) => totalsFen.includes(sumCharges(charges)));
+  const charges = balancedCharges ?? alternatives[0];
+  const total = chooseTotal(totalReadings, sumCharges(charges));
+  return {
+    billRows: charges.map(({ name, numbers, quantity, amountFen, isUncertain }) => ({
+      name: translateName(name.span),
+      qty: quantity,
+      amount: convertFenToYuan(amountFen),
+      // A sum that equals the printed total confirms every amount in it.
+      isUncertain: isUncertain && !balancedCharges,
+      span: [name, ...numbers].flatMap(({ span }) => span),
+    })),
+    printedTotal: total ? convertFenToYuan(total.fen) : null,
+    isTotalUncertain: total?.isUncertain ?? false,
+  };
+}

@@ -1,0 +1,114 @@
+import { findMinimum } from '../../inference/ocr/statistics';
+import { computeGap } from '../layout/textSpan';
+import { isKnownCode } from '../names/glossaryIndex';
+import { translateName } from '../names/translateName';
+import { selectTokens, type LabToken } from './labTokens';
+
+/** Line heights. */
+const MAX_CONTINUATION_PITCH = 2.4;
+
+/** A name or label, with the tokens that follow it up to the next one. */
+export interface LabEntry {
+  name: LabToken;
+  tokens: LabToken[];
+  /** The lines of a reference range that lie on other rows. */
+  continuation: LabToken[];
+}
+
+export function selectData(tokens: LabToken[]): LabToken[] {
+  return selectTokens(tokens, 'number', 'range', 'qualitative');
+}
+
+/** Splits rows at each name, so panels side by side need no column boundary. */
+export function splitEntries(rows: LabToken[][]): LabEntry[] {
+  const entries: LabEntry[] = [];
+  const strayTokens: LabToken[] = [];
+  for (const row of rows) {
+    let entry: LabEntry | undefined;
+    row.forEach((token, index) => {
+      if (startsEntry(row, index, entry)) {
+        entry = { name: token, tokens: [], continuation: [] };
+        entries.push(entry);
+      } else if (!isRowNumber(row, index, entry)) {
+        (entry?.tokens ?? strayTokens).push(token);
+      }
+    });
+  }
+  const items = entries.filter(
+    ({ name, tokens }) => name.kind !== 'label' && selectData(tokens).length > 0,
+  );
+  strayTokens.push(...detachOtherPanels(items));
+  return attachContinuations(items, strayTokens);
+}
+
+function startsEntry(row: LabToken[], index: number, entry: LabEntry | undefined): boolean {
+  const { kind, text, span } = row[index];
+  if (kind === 'label') return true;
+  if (kind === 'name') return text.length > 1 || !entry || translateName(span).kk !== null;
+  if (kind !== 'code' || row[index + 1]?.kind === 'name') return false;
+  // After a value, Latin letters are more often a misread unit than the next panel's name.
+  return !entry || (selectData(entry.tokens).length > 0 && text.length > 1 && isKnownCode(text));
+}
+
+function isRowNumber(row: LabToken[], index: number, entry: LabEntry | undefined): boolean {
+  const [token, next, afterNext] = row.slice(index, index + 3);
+  const isBeforeName =
+    next?.kind === 'name' ||
+    (next?.kind === 'code' && (afterNext?.kind === 'name' || isKnownCode(next.text)));
+  const hasValue = entry && selectTokens(entry.tokens, 'number', 'qualitative').length > 0;
+  return /^\d{1,2}$/.test(token.text) && isBeforeName && hasValue !== false;
+}
+
+/** Removes from each entry the tokens of a further panel whose own name was not read. */
+function detachOtherPanels(entries: LabEntry[]): LabToken[] {
+  const names = entries
+    .filter(({ tokens }) => selectData(tokens).length > 1)
+    .map(({ name }) => name);
+  const columnNames = names.filter(
+    (name) => names.filter((other) => computeGap(name, other) < 0).length > 2,
+  );
+  return entries.flatMap((entry) => {
+    const [firstData] = selectData(entry.tokens);
+    const panelEnd = Math.min(
+      ...columnNames.map(({ left }) => left).filter((left) => left > firstData.right),
+    );
+    const index = entry.tokens.findIndex(({ left }) => left > panelEnd);
+    return index < 0 ? [] : entry.tokens.splice(index);
+  });
+}
+
+/** Gives each reference line that has no test of its own to the nearest entry in its column. */
+function attachContinuations(entries: LabEntry[], strayTokens: LabToken[]): LabEntry[] {
+  const getReferences = ({ tokens, continuation }: LabEntry): LabToken[] =>
+    selectTokens([...tokens, ...continuation], 'range', 'population');
+  // An unknown population, such as 糖尿病患者, looks like a name that stands in the range column.
+  const ranges = entries.flatMap(getReferences);
+  const labelledLines = entries.filter(
+    ({ name, tokens }) =>
+      selectData(tokens)[0].kind === 'range' &&
+      ranges.some((range) => getDistance(range, name) < Infinity),
+  );
+  const items = entries.filter((entry) => !labelledLines.includes(entry));
+  const references = [
+    ...selectTokens(strayTokens, 'range', 'population'),
+    ...labelledLines.flatMap((line): LabToken[] => [
+      { ...line.name, kind: 'population' },
+      ...getReferences(line),
+    ]),
+  ];
+  for (const token of references.sort((upper, lower) => upper.y - lower.y)) {
+    const owner = findMinimum(items, (entry) =>
+      Math.min(...getReferences(entry).map((other) => getDistance(other, token))),
+    );
+    owner?.continuation.push(token);
+  }
+  return items;
+}
+
+/** The vertical distance within one column. A line above counts as further, since lists run down. */
+function getDistance(anchor: LabToken, token: LabToken): number {
+  const distance = token.y >= anchor.y ? token.y - anchor.y : 2 * (anchor.y - token.y);
+  return distance < MAX_CONTINUATION_PITCH && computeGap(anchor, token) < token.height
+    ? distance
+    : Infinity;
+}

@@ -1,0 +1,92 @@
+import { computeLabFlag } from '@tildes/domain/lab/labFlag';
+import { computeGap, getText, hasChinese, type TextSpan } from '../layout/textSpan';
+import { findTerm, isKnownCode } from '../names/glossaryIndex';
+import { translateName, type Phrase } from '../names/translateName';
+import type { LabRow } from '../photoSchema';
+import { joinWrappedNames } from '../table/joinWrappedNames';
+import { orderByPanel } from '../table/orderByPanel';
+import { assignValues } from './assignValues';
+import { findUncertainRecords, type RangedRecord } from './checkReading';
+import { splitEntries } from './labEntries';
+import { normalizeUnit, selectTokens, tokenizeLabRow } from './labTokens';
+import { findPatient, selectRange } from './selectRange';
+
+/** Line heights. */
+const MAX_ROW_PITCH = 2.6;
+
+export interface ParsedLabRow extends Omit<LabRow, 'item' | 'kk' | 'isMachineTranslated' | 'box'> {
+  name: Phrase;
+  span: TextSpan;
+}
+
+export function parseLabReport(rows: TextSpan[]): ParsedLabRow[] {
+  const tokenRows = rows.map(tokenizeLabRow);
+  joinWrappedNames(tokenRows);
+  const patient = findPatient(rows.map(getText).join('\n'));
+  const candidates = assignValues(
+    splitEntries(tokenRows),
+    selectTokens(tokenRows.flat(), 'label'),
+  ).map((record) => {
+    const range = selectRange(record, patient);
+    return {
+      ...record,
+      range,
+      reading: { value: record.value?.text.replaceAll(',', '.') ?? '', range: range.text },
+    };
+  });
+  const records = orderByPanel(selectTests(candidates), ({ value }) => value);
+  const uncertainRecords = findUncertainRecords(records);
+  return records.map((record) => createRow(record, uncertainRecords.includes(record)));
+}
+
+/** Keeps the records that are tests on their own evidence, and their neighbours in the table. */
+function selectTests(records: RangedRecord[]): RangedRecord[] {
+  const tests = new Set(records.filter(isEvidentTest));
+  // A Set iterator also visits the elements that are added during iteration.
+  for (const { name } of tests) {
+    for (const record of records) {
+      const isNeighbor =
+        Math.abs(record.name.y - name.y) < MAX_ROW_PITCH && computeGap(record.name, name) < 0;
+      if (isNeighbor && (record.range.text || (record.value && record.isInValueColumn)))
+        tests.add(record);
+    }
+  }
+  return records.filter((record) => tests.has(record));
+}
+
+function isEvidentTest({ name, value, range, tokens, isInValueColumn }: RangedRecord): boolean {
+  const isKnownName =
+    name.kind === 'code' ? isKnownCode(name.text) : translateName(name.span).kk !== null;
+  const evidence = [
+    isKnownName,
+    isInValueColumn,
+    range.text !== '',
+    selectTokens(tokens, 'unit').length > 0,
+  ];
+  return value !== undefined && evidence.filter(Boolean).length >= 2;
+}
+
+function createRow(
+  { name, tokens, continuation, reading }: RangedRecord,
+  isUncertain: boolean,
+): ParsedLabRow {
+  return {
+    ...reading,
+    name: translateName(name.span),
+    unit: normalizeUnit(selectTokens(tokens, 'unit')[0]?.text ?? ''),
+    flag: computeLabFlag({ ...reading, isUncertain }),
+    valueKk: translateWords(reading.value),
+    rangeKk: translateWords(reading.range),
+    isUncertain,
+    span: [name, ...tokens, ...continuation].flatMap(({ span }) => span),
+  };
+}
+
+/** Uses the glossary alone, because a value or range must never pass through the model. */
+function translateWords(text: string): string | null {
+  if (!hasChinese(text)) return null;
+  return text
+    .replace(/\p{sc=Han}+/gu, (word) => ` ${findTerm(word)?.kk ?? word} `)
+    .replace(/ +/g, ' ')
+    .trim();
+}
