@@ -20,7 +20,7 @@ from tuning.checkpoint import (
     load_checkpoint,
     save_checkpoint,
 )
-from tuning.data import Row, read_datasets, read_evaluation_texts
+from tuning.data import read_datasets, read_evaluation_texts
 from tuning.export import export_adapter
 from tuning.model import BaseModel, load_base_model, quantize_model
 from tuning.overlap import OverlapIndex
