@@ -3,6 +3,7 @@ import { buildIllustrations } from './steps/illustrations';
 import { buildPhraseTable } from './steps/phraseTable';
 import { buildPhrasebook } from './steps/phrasebook';
 import { buildStems } from './steps/stems';
+import { buildWords } from './steps/words';
 
 /** Each step reads content/ and writes deterministic files into a directory named generated. */
 const STEPS: Record<string, () => void | Promise<void>> = {
@@ -10,6 +11,7 @@ const STEPS: Record<string, () => void | Promise<void>> = {
   glossary: buildGlossary,
   'phrase-table': buildPhraseTable,
   phrasebook: buildPhrasebook,
+  words: buildWords,
   illustrations: buildIllustrations,
 };
 

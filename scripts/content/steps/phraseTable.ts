@@ -5,16 +5,10 @@ import {
   getTermNames,
   readGlossary,
   readPhrasebook,
+  readWordRows,
   type GlossaryRow,
   type ParallelText,
 } from '../sourceTables';
-
-type WordRow = ParallelText & { id: string; level: string };
-
-/** The most common meaning of a word has the lowest level, then the lowest id. */
-function compareWords(left: WordRow, right: WordRow): number {
-  return Number(left.level) - Number(right.level) || left.id.localeCompare(right.id, 'en');
-}
 
 /** One row for each synonym, with the preferred names in the other languages. */
 function expandSynonyms(row: GlossaryRow): ParallelText[] {
@@ -28,7 +22,7 @@ export function buildPhraseTable(): void {
   const glossary = readGlossary();
   const rows: ParallelText[] = [
     ...readPhrasebook(),
-    ...readTables<WordRow>('words').sort(compareWords),
+    ...readWordRows(),
     ...glossary,
     ...readTables<ParallelText>('corpus'),
     ...glossary.flatMap(expandSynonyms),

@@ -1,0 +1,18 @@
+import type { Word } from '@tildes/domain/study/word';
+import { searchWords } from '@tildes/domain/study/wordSearch';
+
+let wordsById: Map<string, Word> | undefined;
+
+/** The word bank, by level and then by id. */
+export function loadWords(): Word[] {
+  return require('./generated/words.json');
+}
+
+export function findWord(id: string): Word | undefined {
+  wordsById ??= new Map(loadWords().map((word) => [word.id, word]));
+  return wordsById.get(id);
+}
+
+export function searchWordBank(query: string): Word[] {
+  return searchWords(loadWords(), require('./generated/wordSearchKeys.json'), query);
+}
