@@ -1,0 +1,29 @@
+import { removeToneMarks } from './tones';
+
+/** An absent part is the empty string. ü keeps its dots even where the spelling drops them. */
+export interface SyllableParts {
+  initial: string;
+  medial: string;
+  final: string;
+}
+
+/** The 16 syllables that are learnt whole and never split for blending. */
+const WHOLE_SYLLABLE = /^(?:(?:[zcs]h?|r|y)i|wu|yu|ye|yue|yuan|yin|yun|ying)$/;
+
+// ie, üe and ui are finals, so a medial occurs only before a or o.
+const INITIAL_AND_MEDIAL = /^([zcs]h|[^aoeiuü])?([iuü](?=[ao]))?/;
+
+export function isWholeSyllable(syllable: string): boolean {
+  return WHOLE_SYLLABLE.test(removeToneMarks(syllable));
+}
+
+/** Splits `syllable` as Chinese schools do for blending: g-u-ang, j-üe. Drops the tone. */
+export function splitSyllable(syllable: string): SyllableParts {
+  const letters = removeToneMarks(syllable).replace(/^([jqxy])u/, '$1ü');
+  const [, initial = '', medial = ''] = INITIAL_AND_MEDIAL.exec(letters) ?? [];
+  return { initial, medial, final: letters.slice(initial.length + medial.length) };
+}
+
+export function joinSyllable({ initial, medial, final }: SyllableParts): string {
+  return `${initial}${medial}${final}`.replace(/^([jqxy])ü/, '$1u');
+}
