@@ -3,6 +3,8 @@ import type { TaskContext } from './taskContext';
 
 /** A request yields to later, shorter ones for this multiple of its own estimated duration. */
 const YIELD_FACTOR = 4;
+/** A queue that is this far behind its estimates, as on a slow machine, admits no new request. */
+const MAX_OVERDUE_MS = 5000;
 
 /** A bounded queue that runs short requests first and ages long ones, so that none starves. */
 export class TaskQueue<Entry extends { context: TaskContext }> {
@@ -39,6 +41,8 @@ export class TaskQueue<Entry extends { context: TaskContext }> {
 
   private hasCapacity(context: TaskContext, runningEntries: Entry[]): boolean {
     if (this.entries.length >= this.maxLength) return false;
+    const [nextEntry] = this.entries;
+    if (nextEntry && Date.now() > getDueTime(nextEntry.context) + MAX_OVERDUE_MS) return false;
     const backlogMs = [...runningEntries, ...this.entries]
       .filter((other) => getDueTime(other.context) <= getDueTime(context))
       .reduce((total, other) => total + other.context.estimatedMs, 0);

@@ -35,6 +35,11 @@ it('refuses a long request that the backlog would delay beyond its deadline', ()
   expect(() => queue.push(createEntry(LONG_REQUEST), [runningEntry])).toThrow('queue is full');
 });
 
+it('refuses a request while a short one has been waiting for many seconds', () => {
+  const queue = createQueue([createEntry({ receivedAt: Date.now() - 10_000 })]);
+  expect(() => queue.push(createEntry(), [])).toThrow('queue is full');
+});
+
 it('divides the backlog among the workers', () => {
   const entries = Array.from({ length: 3 }, () => createEntry(LONG_REQUEST));
   expect(createQueue(entries, { workerCount: 2 }).removeAll()).toHaveLength(3);
