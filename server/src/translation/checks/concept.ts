@@ -1,6 +1,6 @@
-import { compileWords, type Words } from '../wordPattern';
-import { countPossibleNegations } from './negationCheck';
-import { matchesPattern, type Sentence } from './sentence';
+import { compileWords, joinWords, type Words } from '../wordPattern';
+import { isNegated } from './negationCheck';
+import { matchesPattern, splitClauses, type Sentence } from './sentence';
 
 export interface Concept {
   /** Wording that surely expresses the concept. */
@@ -16,13 +16,23 @@ export function defineConcept(
   negatedWords?: Words,
 ): Concept {
   const stated = compileWords(statedWords);
-  const possible = compileWords(possibleWords);
+  const possible = compileWords(joinWords(statedWords, possibleWords));
   const negated = negatedWords && compileWords(negatedWords);
   return {
     isStated: (sentence) => matchesPattern(sentence, stated),
     isPossible: (sentence) =>
-      matchesPattern(sentence, stated) ||
       matchesPattern(sentence, possible) ||
-      (!!negated && matchesPattern(sentence, negated) && countPossibleNegations(sentence) > 0),
+      (!!negated && matchesPattern(sentence, negated) && isNegated(sentence)),
+  };
+}
+
+/** Returns a concept that is `concept` in an affirmative clause and `opposite` in a negated one. */
+export function invertUnderNegation(concept: Concept, opposite: Concept): Concept {
+  const selectConcept = (clause: Sentence): Concept => (isNegated(clause) ? opposite : concept);
+  return {
+    isStated: (sentence) =>
+      splitClauses(sentence).some((clause) => selectConcept(clause).isStated(clause)),
+    isPossible: (sentence) =>
+      splitClauses(sentence).some((clause) => selectConcept(clause).isPossible(clause)),
   };
 }

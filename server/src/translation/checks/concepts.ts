@@ -1,4 +1,4 @@
-import { defineConcept } from './concept';
+import { defineConcept, invertUnderNegation } from './concept';
 
 const KAZAKH_SIDE =
   '(?:жа[қғ]|қол|ая[қғ]|көз|құла[қғ]|бүйір|бүйре[кг]|өкпе|иы[қғ]|тізе|жамбас|танау|шынта[қғ]|тобы[қғ])~';
@@ -7,19 +7,19 @@ const ENGLISH_SIDE =
 
 // prettier-ignore
 const LEFT = defineConcept(
-  [`солға|сол ${KAZAKH_SIDE}`, '左(?!右|氧|旋|甲)', `(?:the|turn|your|my) left|left[ -]${ENGLISH_SIDE}`, '[нсв]а?лев[оа]|лев(?:[ыо]й|ая|о[ем]|ую|ого|ому|ым)'],
-  ['сол(?:дан|да|ақай~)?', '左', 'left', '~лев~'],
+  [`солға|сол ${KAZAKH_SIDE}`, '左(?!右|氧|旋|甲)', `(?:the|turn|your|my) left(?!-lug)|left[ -]${ENGLISH_SIDE}`, '[нсв]а?лев[оа]|лев(?:[ыо]й|ая|о[ем]|ую|ого|ому|ыми?)'],
+  ['сол(?:дан|да|ынан|ақай~)?', '左', 'left', '~лев~'],
 );
 // prettier-ignore
 const RIGHT = defineConcept(
-  [`оңға|оң ${KAZAKH_SIDE}`, '(?<!左)右(?!美|旋)', `(?:(?:on|to) (?:the|your|my)|turn) right|right[ -]${ENGLISH_SIDE}`, '(?:на|в)право|справа|прав(?:[ыо]й|ая|ое|ую|ого|ому|ым)'],
-  ['оң(?:нан|да)?', '右', 'right', 'прав(?:о|ом|ее)|правосторон~'],
+  [`оңға|оң ${KAZAKH_SIDE}`, '(?<!左)右(?!美|旋)', `(?:(?:on|to) (?:the|your|my)|turn) right|right[ -]${ENGLISH_SIDE}`, '(?:на|в)право|справа|прав(?:[ыо]й|ая|ое|ую|ого|ому|ыми?)'],
+  ['оң(?:нан|да|ынан)?', '右', 'right', 'прав(?:о|ом|ее)|правосторон~'],
 );
 // prettier-ignore
 const AT_MOST = defineConcept(
   ['ең көбі|көп дегенде', '最多(?!的|[。，])|至多|顶多', 'at (?:the )?most(?! [a-z]+s(?![a-z]))|no more than', 'максимум|не более|самое большее'],
-  ['ең (?:көп|жоғар|ұза|кеш)~|максим~|дейін~|ішінде|шек~|әрі кетсе|көп болса', '最[多高大长晚迟]|以[内下]|之内|上限|只', 'max~|most|up to|within|limit~|latest', 'максим~|до|больше всего|в пределах|самое~'],
-  ['арты[қғ]~|ас[ыпа]~|көп~', '超|多|[高大]于', 'more|exceed~|over|longer|above', 'больше|более|дольше|выше|чаще|свыше|превы[шс]~'],
+  ['ең (?:көп|жоғар|ұза|кеш)~|максим~|дейін~|ішінде|шек~|(?:әрі|ары) кетсе|көп болса', '最[多高大长晚迟]|以[内下]|之内|上限|只', 'max~|most|up to|within|limit~|latest', 'максим~|до|больше всего|в пределах|самое~'],
+  ['арты[қғ]~|ас[ыпа]~|көп~|қымбат|ұзақ|жоғары', '超|多|[高大]于', 'more|exceed~|over|longer|above', 'больше|более|дольше|выше|чаще|свыше|превы[шс]~'],
 );
 // prettier-ignore
 const AT_LEAST = defineConcept(
@@ -39,13 +39,13 @@ const AFTER_MEAL = defineConcept(
 );
 // prettier-ignore
 const BEFORE = defineConcept(
-  ['бұрын|алдында', '[之以术睡]前|前(?=[，。要不请别])', 'before', 'перед|прежде чем|до того'],
-  ['бұрын~|алд~|дейін~|тұрып|әуелі|ерте~|~[мбп][ае]й~|~[ыі]п', '[前先早才再]', 'before~|ago|by|until|prior|pre~|earl~|first|ahead|advance|front|used to|former~', 'до|назад|ран~|заранее|прежде|сначала|пред~|к|накануне'],
+  ['бұрын|алдында|дейін|~[мбп][ае]й тұрып', '[之以术睡]前|前(?=[，。要不请别])', 'before', 'перед|прежде чем|до того'],
+  ['бұрын~|алд~|дейін~|тұрып|әуелі|ерте~|~[мбп][ае]й~', '[前先早到至]|以[下内]', 'before~|ago|by|until|prior|pre~|earl~|first|ahead|advance|front|used to|former~|to|under|till', 'до|назад|ран~|заранее|прежде|сначала|пред~|к|накануне'],
 );
 // prettier-ignore
 const AFTER = defineConcept(
-  ['кейін|соң', '[之以术]后|(?<![最然])后(?=[，。要不请别])', 'after', 'после'],
-  ['кейін~|соң~|арт~|бері|өт~|енді|келесі|~[ыі]п|~[ғгқк][ае]л[ыі]|~с[ае](?:м|ң[ыі]з)?', '[后完再过才了起]', 'after~|later|then|since|following|once|in|post~|next|past|behind', 'после~|через|потом|затем|спустя|позже|с тех пор'],
+  ['кейін|кейінгі|соң|бері', '[之以术]后|(?<![最然])后(?=[，。要不请别])', 'after', 'после'],
+  ['кейін~|соң~|арт~|бері|өт~|енді|келесі|~[ыі]п|~[ғгқк][ае]л[ыі]|~с[ае](?:м|ң[ыі]з)?', '[后完再过起]|以来|已|了[。，？]', 'after~|later|then|since|following|once|in|post~|next|past|behind|for', 'после~|через|потом|затем|спустя|позже|со?|уже'],
 );
 // prettier-ignore
 const MORNING = defineConcept(
@@ -68,13 +68,23 @@ const LOW = defineConcept(
   ['төмен~|аз~|түс~|кем~|арзан~|гипо~|қысқар~|бас~|жеңіл~', '[低降减少下小缺跌]|便宜|不足', 'low~|decreas~|reduc~|drop~|f[ae]ll~|down|less~|below|under|hypo~|cut~|declin~', '~ни[жз]~|~меньш~|~па[дл]~|мал~|гипо~|сокра~|сб[ие]~'],
 );
 // prettier-ignore
+const MORE_THAN = defineConcept(
+  ['~[дтн][ае]н (?:артық|жоғары(?! қарай)|көп|ас(?:с|қ|т|а|ы|п)~)', '超过|以上|[高大多]于', '(?:more|higher|longer) than|above|exceed~', 'выше|свыше|больше|(?<!не )более|старше|дольше'],
+  ['арты[қғ]~|жоғар~|кө[бп]~|ас~|үлкен~|қымбат~|ұзақ~', '[超过上高大多余满贵久]', 'more|over|~er|up', 'боль~|от|дороже|превы~'],
+);
+// prettier-ignore
+const LESS_THAN = defineConcept(
+  ['~[дтн][ае]н (?:аз|кем|төмен|кіші)', '(?<![可所])以下|[低小少]于', '(?:less|lower|fewer) than|below', 'ниже|меньше|(?<!не )менее|младше'],
+  ['аз~|кем~|төмен~|кіші~|дейін~|толма~|жетпе~|арзан~', '[下低小少内]|不[到满足]|便宜', 'less|under|within|~er', '~мень~|до|дешевле'],
+);
+// prettier-ignore
 const DAILY = defineConcept(
-  ['күніне|күнде|күн сайын|тәулігіне', '每[天日]', 'daily|(?:every|per|a) day', 'ежедневн~|(?:каждый|в) день|в сутки'],
+  ['күніне|күнде|күн сайын|тәулігіне', '[每一][天日]', 'daily|(?:every|per|a) day', 'ежедневн~|(?:каждый|в) день|в сутки'],
   ['күн~|тәулі~', '[天日晚]', '~days?', 'день|дн~|сут~'],
 );
 // prettier-ignore
 const WEEKLY = defineConcept(
-  ['аптасына|апта сайын', '每个?(?:周|星期|礼拜)', 'weekly|(?:every|per|a) week', 'еженедельн~|(?:каждую|в) неделю'],
+  ['аптасына|апта сайын', '[每一]个?(?:周|星期|礼拜)', 'weekly|(?:every|per|a) week', 'еженедельн~|(?:каждую|в) неделю'],
   ['апта~|жұма~|~сенбі~', '周|星期|礼拜', 'week~|~[^o]days?', '~недел~'],
 );
 // prettier-ignore
@@ -119,6 +129,7 @@ export const OPPOSITE_PAIRS = [
   [BEFORE, AFTER],
   [MORNING, EVENING],
   [HIGH, LOW],
+  [invertUnderNegation(MORE_THAN, LESS_THAN), invertUnderNegation(LESS_THAN, MORE_THAN)],
   [DAILY, WEEKLY],
   [TOMORROW, TODAY_OR_YESTERDAY],
   [POSITIVE_RESULT, NEGATIVE_RESULT],

@@ -1,6 +1,6 @@
 import { hasMissingCurrency } from './currencyCheck';
 import { hasImpoliteAddress, hasRepetitionLoop, hasWrongLength, hasWrongScript } from './formCheck';
-import { hasMissingNegation } from './negationCheck';
+import { hasMissingNegation, isNegated } from './negationCheck';
 import { hasContradiction } from './oppositeCheck';
 import { findMissingQuantities } from './quantityCheck';
 import type { Sentence } from './sentence';
@@ -10,6 +10,7 @@ export type Fault =
   | 'quantity'
   | 'currency'
   | 'negation'
+  | 'implicitNegation'
   | 'opposite'
   | 'drug'
   | 'term'
@@ -41,6 +42,7 @@ export function findFaults(source: Sentence, translation: Sentence): Fault[] {
     ...findOmissions(source, translation),
     // A translation may well use a glossary term for something that its source paraphrases.
     ...findOmissions(translation, source).filter((fault) => fault !== 'term'),
+    ...listIf(isNegated(source) && !isNegated(translation), 'implicitNegation'),
     ...listIf(hasWrongScript(source, translation), 'script'),
     ...listIf(hasWrongLength(source, translation), 'length'),
     ...listIf(hasRepetitionLoop(source, translation), 'repetition'),
@@ -50,5 +52,5 @@ export function findFaults(source: Sentence, translation: Sentence): Fault[] {
 
 /** A minor fault lowers a hypothesis's rank; any other also marks the result as unverified. */
 export function isMinorFault(fault: Fault): boolean {
-  return fault === 'term' || fault === 'address';
+  return fault === 'term' || fault === 'address' || fault === 'implicitNegation';
 }

@@ -41,9 +41,11 @@ function takeCandidate(candidates: Quantity[], isMatch: (candidate: Quantity) =>
   return index >= 0;
 }
 
-/** An indefinite number may vanish ("a week"), but its unit may not. */
-function isOptional({ isDefinite, unit }: Quantity, other: Sentence): boolean {
-  return !isDefinite && (!unit?.mentionPatterns || matchesPattern(other, unit.mentionPatterns));
+/** An indefinite number may vanish ("a week"), but its unit may not, nor gain another number. */
+function isOptional({ isDefinite, unit }: Quantity, other: Sentence, unused: Quantity[]): boolean {
+  if (isDefinite || !unit) return !isDefinite;
+  if (unused.some((candidate) => candidate.isDefinite && candidate.unit === unit)) return false;
+  return !unit.mentionPatterns || matchesPattern(other, unit.mentionPatterns);
 }
 
 /** Returns the quantities of `sentence` that `other` lacks or has with another value or unit. */
@@ -61,7 +63,7 @@ export function findMissingQuantities(sentence: Sentence, other: Sentence): Quan
       const isCompatible = (candidate: Quantity): boolean =>
         isUnitCompatible(quantity, candidate, other);
       return !(
-        isOptional(quantity, other) ||
+        isOptional(quantity, other, unused) ||
         takeCandidate(
           unused,
           (candidate) => candidate.value === quantity.value && isCompatible(candidate),

@@ -17,3 +17,7 @@ export function matchesPattern(
 ): boolean {
   return text.search(patterns[language]) >= 0;
 }
+
+export function splitClauses({ text, language }: Sentence): Sentence[] {
+  return text.split(/[,;:](?!\d)|[，；：]/).map((clause) => ({ text: clause, language }));
+}

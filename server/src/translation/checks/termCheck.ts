@@ -7,6 +7,8 @@ import type { Sentence } from './sentence';
 /** A Chinese stem is a substring; any other is a space-separated list of word prefixes. */
 export interface GlossaryTerm {
   category: string;
+  /** The preferred name comes first. */
+  names: ByLanguage<string[]>;
   /** Stems that surely name the term. */
   sourceStems: ByLanguage<string[]>;
   /** Stems that a translation may use for it, the preferred one first. */

@@ -15,13 +15,15 @@ const UNIT_GAP = /[ -]?(?:[个多来余]{1,2}|(?:more|of an?) |(?<=half )an? )?/
 const MULTIPLICATIVE_ADVERB = /^(?:once|twice|дважды|трижды)$/;
 
 function findUnit(
-  { start, end }: NumberSpan,
+  { start, end, isClosed, isDefinite }: NumberSpan,
   text: string,
   language: SpokenLanguage,
 ): Unit | undefined {
   if (MULTIPLICATIVE_ADVERB.test(text.slice(start, end))) {
     return UNITS.find(({ dimension }) => dimension === 'repetition');
   }
+  // "The first days" is no duration.
+  if (isClosed && !isDefinite) return undefined;
   UNIT_GAP.lastIndex = end;
   const unitOffset = end + (UNIT_GAP.exec(text)?.[0].length ?? 0);
   return UNITS.find(({ suffixPatterns }) => {

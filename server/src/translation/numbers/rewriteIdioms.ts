@@ -11,6 +11,9 @@ const IDIOMS: ByLanguage<Idiom[]> = {
   kk: [
     [/екі есе (?=аз|кем|қысқар)/g, 'жартысы '],
     [/(?:бірнеше|ондаған|жүздеген) (?:жүз|мың|милли\p{L}+)/gu, 'көп'],
+    // In Xinjiang, бесінші ай is May, so the ordinal is not a number of months.
+    [/(?<=нш[ыі] |\d-)(?=ай)/g, '_'],
+    [/(?<=бір|екі|үш) жеті(?=ден|ге| бо)/g, ' апта'],
     [/ширек (?=сағат)/g, '0.25 '],
     [/ юань (\S+) мао\p{L}*/gu, (mao) => ` бүтін ${mao} юань`],
   ],
@@ -35,6 +38,7 @@ const IDIOMS: ByLanguage<Idiom[]> = {
     [/half past (\w+)/g, (hour) => `${hour}:30`],
     [/quarter past (\w+)/g, (hour) => `${hour}:15`],
     [/(?:several|few) (?:hundred|thousand|[mb]illion)/g, 'many'],
+    [/ yuan (\w+) mao/g, (mao) => ` point ${mao} yuan`],
     [/below zero/g, 'below'],
   ],
   ru: [

@@ -7,7 +7,7 @@ const MINUTES_PER_DAY = 24 * 60;
 // prettier-ignore
 export const UNITS: SuffixUnit[] = [
   ...CURRENCIES.map(({ unit }) => unit),
-  defineUnit('CNY', 0.1, ['мао|цзяо|мо', '[毛角]', 'mao|jiao', 'мао|цзяо'], null),
+  defineUnit('cny', 0.1, ['мао|цзяо|мо', '[毛角]', 'mao|jiao', 'мао|цзяо'], null),
   defineUnit('mass', 1e-6, addSymbol('[μµu]g|mcg', ['микрограм~|мкг', '微克', 'microgram~', 'микрограмм~|мкг'])),
   defineUnit('mass', 1e-3, addSymbol('mg', ['милл?играм~|мг', '毫克', 'milligram~', 'миллиграмм~|мг'])),
   defineUnit('mass', 1, addSymbol('g', ['грам~|гр?', '(?<![毫微千])克', 'gram(?:me)?s?', 'грамм~|(?<!\\d{4} ?)гр?'])),
@@ -33,6 +33,8 @@ export const UNITS: SuffixUnit[] = [
   defineUnit('temperature', 1, addSymbol('[°℃]', ['градус~', '摄氏度|度', 'degrees?', 'градус~']), null),
   defineUnit('repetition', 1, ['рет(?:тен|ке|і)?|мәрте~', '[次遍]', 'times', 'раза?'], null),
   defineUnit('tablet', 1, ['таблетк~|капсул~|түйір~', '[片粒丸]', 'tablets?|pills?|capsules?', 'таблет~|капсул~|пилюл~'], null),
+  defineUnit('insulin unit', 1, addSymbol('i?u', ['(?:халықаралық )?бірлі~|хб', '(?:国际)?单位', '(?:international )?units?', 'единиц~|ед|ме']), null),
+  defineUnit('package', 1, ['қора[пб]~|бөтелке~|шөлме~|құты~|пакет~', '[盒瓶袋包箱]', 'box(?:es)?|bottles?|pack(?:et)?s?|sachets?', 'короб~|упаков~|пач~|бутыл~|флакон~|пакет~'], null),
   defineUnit('drop', 1, ['тамшы~', '滴', 'drops?', 'кап(?:л~|ель)']),
   defineUnit('spoon', 1, ['(?:[шс]ай |ас )?қасы~', '[小大汤茶]?[勺匙]', '~spoon~', '(?:чайн~ |столов~ )?лож(?:к~|ек)']),
 ];

@@ -11,7 +11,7 @@ import type { Stage } from './stagePlan';
 function createTask(texts: string[], { source, target }: Direction, stage: Stage): TranslationTask {
   const adapterScale = source === 'kk' || target === 'kk' ? stage.adapterScale : 0;
   // English "you" does not say how to address the listener, and the model's default is informal.
-  const isFormal = source === 'en' && adapterScale === 0;
+  const isFormal = source === 'en' && target !== 'zh' && adapterScale === 0;
   const sentences = texts.map((text) => ({ text }));
   return { source, target, sentences, beamWidth: stage.beamWidth, adapterScale, isFormal };
 }

@@ -9,13 +9,20 @@ export interface Stage {
   isConstrained: boolean;
 }
 
-const DIRECT: Stage = { usesPivot: false, adapterScale: 0, beamWidth: 4, isConstrained: false };
-const TUNED: Stage = { ...DIRECT, adapterScale: 1 };
-const PIVOT: Stage = { ...DIRECT, usesPivot: true };
+const BASE: Stage = { usesPivot: false, adapterScale: 0, beamWidth: 4, isConstrained: false };
+const PIVOT: Stage = { ...BASE, usesPivot: true };
+const TUNED: Stage = { ...BASE, adapterScale: 1 };
+const CONSTRAINED: Stage = { ...TUNED, beamWidth: 8, isConstrained: true };
 
-export function planStages(_text: string, { source, target }: Direction): Stage[] {
+/** The adapter was trained on short spoken sentences, and the base model is better on long ones. */
+const MAX_CONVERSATIONAL_TOKENS = 24;
+
+/** Returns the stages to try for a sentence, in order. */
+export function planStages(tokenCount: number, { source, target }: Direction): Stage[] {
   const languages = [source, target];
-  if (!languages.includes('kk')) return [DIRECT, { ...DIRECT, isConstrained: true }];
-  const untuned = languages.includes('zh') ? PIVOT : DIRECT;
-  return [untuned, TUNED, { ...TUNED, isConstrained: true }];
+  if (!languages.includes('kk')) return [BASE, CONSTRAINED];
+  const untuned = languages.includes('zh') ? PIVOT : BASE;
+  return tokenCount <= MAX_CONVERSATIONAL_TOKENS
+    ? [TUNED, untuned, CONSTRAINED]
+    : [untuned, TUNED, CONSTRAINED];
 }

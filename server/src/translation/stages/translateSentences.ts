@@ -1,62 +1,20 @@
-import { ServiceError } from '../../serviceError';
 import type { Direction } from '../direction';
-import { estimateSearchCost, estimateTokenCount } from '../searchCost';
+import { estimateTokenCount } from '../searchCost';
 import type { TranslatedText } from '../translationService';
+import { checkHypothesis, compareCandidates, createFallback, isFaultless } from './candidate';
 import {
-  checkHypothesis,
-  compareCandidates,
-  createFallback,
-  isFaultless,
-  type Candidate,
-} from './candidate';
+  fitFirstStages,
+  REQUEST_BUDGET,
+  selectRetries,
+  sumNextCosts,
+  type SentenceJob,
+} from './requestBudget';
 import type { ModelAccess } from './runBatches';
 import { runStage } from './runStage';
-import { planStages, type Stage } from './stagePlan';
+import { planStages } from './stagePlan';
 
-interface SentenceJob {
-  text: string;
-  tokenCount: number;
-  remainingStages: Stage[];
-  bestCandidate: Candidate;
-}
-
-/** The model work of one request in tokens of greedy search: about 9 s on two cores. */
-const REQUEST_BUDGET = 3600;
-
-function estimateNextCost({ tokenCount, remainingStages: [stage] }: SentenceJob): number {
-  return estimateSearchCost(tokenCount, stage.beamWidth) + (stage.usesPivot ? tokenCount : 0);
-}
-
-function sumNextCosts(jobs: SentenceJob[]): number {
-  return jobs.reduce((sum, job) => sum + estimateNextCost(job), 0);
-}
-
-/** A long text starts with greedy search, and if that is still too costly, without the pivot. */
-function fitFirstStages(jobs: SentenceJob[]): void {
-  const simplifications = [
-    { maxCost: REQUEST_BUDGET / 4, change: { beamWidth: 1 } },
-    { maxCost: REQUEST_BUDGET, change: { usesPivot: false } },
-  ];
-  for (const { maxCost, change } of simplifications) {
-    if (sumNextCosts(jobs) <= maxCost) return;
-    for (const job of jobs) job.remainingStages[0] = { ...job.remainingStages[0], ...change };
-  }
-  if (sumNextCosts(jobs) > REQUEST_BUDGET) {
-    throw new ServiceError(
-      'payload_too_large',
-      `The text has too many distinct sentences (${jobs.length}).`,
-    );
-  }
-}
-
-/** Returns the jobs that have a fault and another stage, the worst first, as far as `budget` goes. */
-function selectRetries(jobs: SentenceJob[], budget: number): SentenceJob[] {
-  let cost = 0;
-  return jobs
-    .filter((job) => job.remainingStages.length > 0 && !isFaultless(job.bestCandidate))
-    .sort((first, second) => compareCandidates(second.bestCandidate, first.bestCandidate))
-    .filter((job) => (cost += estimateNextCost(job)) <= budget);
-}
+/** On a busy server, a result marked as unverified is more useful than a missed deadline. */
+const RETRY_TIMEOUT_MS = 8000;
 
 function groupByNextStage(jobs: SentenceJob[]): SentenceJob[][] {
   const getKey = (job: SentenceJob): string => JSON.stringify(job.remainingStages[0]);
@@ -90,14 +48,17 @@ export async function translateSentences(
   const jobs = texts.map((text) => ({
     text,
     tokenCount: estimateTokenCount(text, direction.source),
-    remainingStages: planStages(text, direction),
+    remainingStages: planStages(estimateTokenCount(text, direction.source), direction),
     bestCandidate: createFallback(text),
   }));
   fitFirstStages(jobs);
+  const retryDeadline = Date.now() + RETRY_TIMEOUT_MS;
   let budget = REQUEST_BUDGET;
-  for (let pending = jobs; pending.length > 0; pending = selectRetries(pending, budget)) {
-    budget -= sumNextCosts(pending);
-    for (const group of groupByNextStage(pending)) await runNextStage(group, direction, access);
+  let pendingJobs = jobs;
+  while (pendingJobs.length > 0) {
+    budget -= sumNextCosts(pendingJobs);
+    for (const group of groupByNextStage(pendingJobs)) await runNextStage(group, direction, access);
+    pendingJobs = Date.now() < retryDeadline ? selectRetries(pendingJobs, budget) : [];
   }
   return jobs.map(({ bestCandidate: { text, majorFaultCount } }) => ({
     text,

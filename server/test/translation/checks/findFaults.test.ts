@@ -1,6 +1,6 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
 import { describe, expect, it } from 'vitest';
-import { findFaults, type Fault } from '../../../src/translation/checks/findFaults';
+import { findFaults, isMinorFault, type Fault } from '../../../src/translation/checks/findFaults';
 import { createSentence } from '../../../src/translation/checks/sentence';
 
 type Pair = [language: SpokenLanguage, text: string, kazakhText: string];
@@ -21,7 +21,7 @@ const CORRECT_PAIRS: Pair[] = [
   ['zh', '三四十块钱。', '30-40 юань.'],
   ['zh', '你有没有发烧？', 'Қызуыңыз бар ма?'],
   ['zh', '您的肺特别好。', 'Өкпеңіз өте жақсы.'],
-  ['zh', '最多吃4片。', '4 таблеткадан артық ішпеңіз.'],
+  ['zh', '不要超过4片。', '4 таблеткадан артық ішпеңіз.'],
   ['zh', '三天左右。', 'Шамамен үш күн.'],
   ['en', 'I have no fever or cough.', 'Қызуым да жоқ, жөтелім де жоқ.'],
   ['en', 'Take it twice a day.', 'Күніне екі рет ішіңіз.'],
@@ -38,7 +38,7 @@ const CHANGED_PAIRS: [Fault, ...Pair][] = [
   ['quantity', 'zh', '一天三次，一次两片。', 'Күніне екі рет үш таблеткадан.'],
   ['quantity', 'zh', '一天两次，一次两片。', 'Күніне екі рет бір таблеткадан.'],
   ['quantity', 'zh', '一周以后来。', 'Бір айдан кейін келіңіз.'],
-  ['quantity', 'zh', '每周吃一次。', 'Күніне бір рет ішіңіз.'],
+  ['opposite', 'zh', '每周吃一次。', 'Күніне бір рет ішіңіз.'],
   ['quantity', 'zh', '打10个单位。', '10 мл салыңыз.'],
   ['quantity', 'zh', '星期三来。', 'Бейсенбіде келіңіз.'],
   ['quantity', 'en', 'Take the tablets.', '3 таблетка ішіңіз.'],
@@ -58,6 +58,9 @@ const CHANGED_PAIRS: [Fault, ...Pair][] = [
   ['opposite', 'en', 'Come after the test.', 'Тексеруден бұрын келіңіз.'],
   ['opposite', 'ru', 'Принимайте утром.', 'Кешке ішіңіз.'],
   ['opposite', 'zh', '您的血压偏低。', 'Қан қысымыңыз жоғары.'],
+  ['opposite', 'zh', '低于39度就吃。', '39 градустан асса, ішіңіз.'],
+  ['quantity', 'zh', '吃两盒。', 'Екі таблетка ішіңіз.'],
+  ['negation', 'en', 'You can enter without a mask.', 'Маскасыз кіруге болмайды.'],
   ['drug', 'zh', '我对胰腺过敏。', 'Пенициллинге аллергиям бар.'],
 ];
 
@@ -79,6 +82,12 @@ const FAULTY_TRANSLATIONS: [Fault, ...Pair][] = [
 describe('findFaults', () => {
   it.each(CORRECT_PAIRS)('accepts %s %s and %s both ways', (...pair) => {
     expect(checkBothWays(pair)).toEqual([[], []]);
+  });
+
+  it('treats a paraphrased negation as a minor fault', () => {
+    const faults = checkBothWays(['zh', '最多吃4片。', '4 таблеткадан артық ішпеңіз.']).flat();
+    expect(faults).toEqual(['implicitNegation']);
+    expect(faults.every(isMinorFault)).toBe(true);
   });
 
   it.each(CHANGED_PAIRS)('finds a %s fault between %s %s and %s both ways', (fault, ...pair) => {

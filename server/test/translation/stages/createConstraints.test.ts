@@ -5,13 +5,13 @@ import { createConstraints } from '../../../src/translation/stages/createConstra
 describe('createConstraints', () => {
   const constraints = createConstraints(createSentence('二甲双胍12.5元。', 'zh'), 'kk');
 
-  it('requires the terms, the numbers and the currency', () => {
-    expect(constraints.requiredStems).toEqual(['метформин', '12,5', 'юан']);
+  it('requires the term and the price', () => {
+    expect(constraints.requiredStems).toEqual(['метформин', '12,5 юань']);
   });
 
   it('bans only the other currencies', () => {
-    expect(constraints.bannedStrings).toContain('теңге');
-    expect(constraints.bannedStrings).not.toContain('юан');
+    expect(constraints.bannedStrings).toContain('5 теңге');
+    expect(constraints.bannedStrings).not.toContain('5 юань');
   });
 
   it('finds a Kazakh term under its suffixes', () => {

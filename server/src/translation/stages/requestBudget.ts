@@ -1,0 +1,52 @@
+import { ServiceError } from '../../serviceError';
+import { estimateSearchCost } from '../searchCost';
+import { compareCandidates, isFaultless, type Candidate } from './candidate';
+import type { Stage } from './stagePlan';
+
+export interface SentenceJob {
+  text: string;
+  tokenCount: number;
+  remainingStages: Stage[];
+  bestCandidate: Candidate;
+}
+
+/** The model work of one request, in tokens of greedy search. 2,000 Han characters are 1,400. */
+export const REQUEST_BUDGET = 2800;
+
+/** Each change applies to one sentence after another until the first stages cost `maxCost`. */
+const SIMPLIFICATIONS = [
+  { maxCost: 900, change: { beamWidth: 1 } },
+  { maxCost: 2200, change: { usesPivot: false } },
+];
+
+function estimateNextCost({ tokenCount, remainingStages: [stage] }: SentenceJob): number {
+  return estimateSearchCost(tokenCount, stage.beamWidth) + (stage.usesPivot ? tokenCount : 0);
+}
+
+export function sumNextCosts(jobs: SentenceJob[]): number {
+  return jobs.reduce((sum, job) => sum + estimateNextCost(job), 0);
+}
+
+/** Makes the first stages of a long text cheaper, and throws if even that exceeds the budget. */
+export function fitFirstStages(jobs: SentenceJob[]): void {
+  for (const { maxCost, change } of SIMPLIFICATIONS) {
+    for (const { remainingStages } of jobs) {
+      if (sumNextCosts(jobs) > maxCost) remainingStages[0] = { ...remainingStages[0], ...change };
+    }
+  }
+  if (sumNextCosts(jobs) > REQUEST_BUDGET) {
+    throw new ServiceError(
+      'payload_too_large',
+      `${jobs.length} distinct sentences are too many to translate in one request.`,
+    );
+  }
+}
+
+/** Returns the jobs that have a fault and another stage, the worst first, as far as `budget` goes. */
+export function selectRetries(jobs: SentenceJob[], budget: number): SentenceJob[] {
+  let cost = 0;
+  return jobs
+    .filter((job) => job.remainingStages.length > 0 && !isFaultless(job.bestCandidate))
+    .sort((first, second) => compareCandidates(second.bestCandidate, first.bestCandidate))
+    .filter((job) => (cost += estimateNextCost(job)) <= budget);
+}
