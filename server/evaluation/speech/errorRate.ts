@@ -7,7 +7,7 @@ export interface TranscriptPair {
 }
 
 /** Returns characters for Chinese and words otherwise, without case and punctuation. */
-function splitUnits(text: string, language: Language): string[] {
+export function splitUnits(text: string, language: Language): string[] {
   const pattern = language === 'zh' ? /[\p{L}\p{N}]/gu : /[\p{L}\p{N}]+/gu;
   return text.toLowerCase().replaceAll('ё', 'е').match(pattern) ?? [];
 }

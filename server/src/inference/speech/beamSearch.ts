@@ -3,6 +3,7 @@ import { TokenSequence } from './tokenSequence';
 
 const BEAM_WIDTH = 4;
 const MAX_STEPS_PER_FRAME = 6;
+const MAX_DURATION = 4;
 /** Without this penalty the Kazakh model returns no tokens for many short utterances. */
 const INITIAL_BLANK_PENALTY = 1;
 
@@ -17,6 +18,8 @@ export interface Prediction {
 export interface Transducer {
   frameCount: number;
   predictNext(frameIndex: number, sequences: TokenSequence[]): Promise<Prediction[]>;
+  /** Added to the score of a sequence that has reached the end of the segment. */
+  getFinalScore?(sequence: TokenSequence): number;
 }
 
 /** The score of each sequence that has reached one frame. */
@@ -53,16 +56,36 @@ function selectTransitions(sequence: TokenSequence, prediction: Prediction): Tra
   return transitions.sort((left, right) => right.score - left.score).slice(0, BEAM_WIDTH);
 }
 
-/** Returns the token ids of the most probable sequence. */
-export async function searchTokens(transducer: Transducer): Promise<number[]> {
+/** Ignores the empty sequence, which leads until enough blank penalties have accumulated. */
+function findBestScore(queues: HypothesisQueue[]): number {
+  let bestScore = -Infinity;
+  for (const queue of queues) {
+    for (const [sequence, score] of queue) {
+      if (sequence.parent) bestScore = Math.max(bestScore, score);
+    }
+  }
+  return bestScore;
+}
+
+/**
+ * Returns the token ids of the most probable sequence. A hypothesis is dropped when its score is
+ * more than `pruningMargin` below that of another at the same or a later frame.
+ */
+export async function searchTokens(
+  transducer: Transducer,
+  pruningMargin: number,
+): Promise<number[]> {
   const { frameCount } = transducer;
   // The last queue holds the finished hypotheses.
   const queues = Array.from({ length: frameCount + 1 }, (): HypothesisQueue => new Map());
   queues[0].set(new TokenSequence(), 0);
 
   async function expandQueue(frameIndex: number): Promise<void> {
-    const hypotheses = selectHypotheses(queues[frameIndex]);
+    const pendingQueues = queues.slice(frameIndex, frameIndex + MAX_DURATION + 1);
+    const minScore = findBestScore(pendingQueues) - pruningMargin;
+    const hypotheses = selectHypotheses(queues[frameIndex]).filter(([, score]) => score > minScore);
     queues[frameIndex].clear();
+    if (hypotheses.length === 0) return;
     const sequences = hypotheses.map(([sequence]) => sequence);
     const predictions = await transducer.predictNext(frameIndex, sequences);
     hypotheses.forEach(([sequence, score], index) => {
@@ -78,9 +101,12 @@ export async function searchTokens(transducer: Transducer): Promise<number[]> {
     for (let step = 0; step < MAX_STEPS_PER_FRAME && queue.size > 0; step++) {
       await expandQueue(frameIndex);
     }
-    for (const [sequence, score] of queue)
-      insertHypothesis(queues[frameIndex + 1], sequence, score);
+    queue.forEach((score, sequence) => insertHypothesis(queues[frameIndex + 1], sequence, score));
   }
-  const [[bestSequence]] = selectHypotheses(queues[frameCount]);
+  const finished = queues[frameCount];
+  for (const [sequence, score] of finished) {
+    finished.set(sequence, score + (transducer.getFinalScore?.(sequence) ?? 0));
+  }
+  const [[bestSequence]] = selectHypotheses(finished);
   return bestSequence.listTokenIds();
 }

@@ -1,43 +1,39 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
 
-import { searchTokens } from './beamSearch';
-import { computeFeatures } from './features';
+import { amplifyQuietAudio } from './amplification';
+import type { HotwordList } from './hotwords';
+import { createLanguageRecognizer } from './languageRecognizer';
+import type { LanguageRecognizer } from './languageRecognizer';
 import { WINDOW_LENGTH } from './networks/voiceActivity';
-import { appendPadding } from './padding';
 import { findSegments } from './segmentation';
 import { loadSpeechModels } from './speechModel';
-import type { SpeechEngineOptions, SpeechModel } from './speechModel';
+import type { SpeechEngineOptions } from './speechModel';
 import type { SpeechRecognizer } from './speechRecognizer';
-import { decodeTokens, joinSegmentTexts } from './textAssembly';
-import { createTransducer } from './transducer';
-import type { RecognitionContext } from './transducer';
 import { loadVoiceActivityDetector } from './voiceActivityDetector';
 
-async function recognizeSegment(
-  context: RecognitionContext,
-  samples: Float32Array,
-): Promise<string> {
-  const transducer = await createTransducer(context, computeFeatures(appendPadding(samples)));
-  return decodeTokens(await searchTokens(transducer), context.model.pieces);
-}
-
 /** Loads all speech models. Recognition blocks the event loop, so call this in a worker process. */
-export async function loadSpeechEngine(options: SpeechEngineOptions): Promise<SpeechRecognizer> {
+export async function loadSpeechEngine(
+  options: SpeechEngineOptions,
+  hotwords: Partial<Record<SpokenLanguage, HotwordList>> = {},
+): Promise<SpeechRecognizer> {
   const detectVoiceActivity = await loadVoiceActivityDetector(options);
-  const [kk] = await loadSpeechModels('kk-ky', 1, options);
-  const [zh] = await loadSpeechModels('zh', 1, options);
-  const [en, ru] = await loadSpeechModels('en-ru-uk', 2, options);
-  const models: Record<SpokenLanguage, SpeechModel> = { kk, zh, en, ru };
+  const [kazakhModel] = await loadSpeechModels('kk-ky', 1, options);
+  const [chineseModel] = await loadSpeechModels('zh', 1, options);
+  const [englishModel, russianModel] = await loadSpeechModels('en-ru-uk', 2, options);
+  const recognizers: Record<SpokenLanguage, LanguageRecognizer> = {
+    kk: createLanguageRecognizer(kazakhModel, ' ', hotwords.kk),
+    zh: createLanguageRecognizer(chineseModel, '', hotwords.zh),
+    en: createLanguageRecognizer(englishModel, ' ', hotwords.en),
+    ru: createLanguageRecognizer(russianModel, ' ', hotwords.ru),
+  };
 
   return {
     async recognizeSpeech({ samples, language, deadline }): Promise<string> {
-      const context = { model: models[language], deadline };
-      const segmentTexts: string[] = [];
-      for (const { start, end } of findSegments(await detectVoiceActivity(samples))) {
-        const segment = samples.subarray(start * WINDOW_LENGTH, end * WINDOW_LENGTH);
-        segmentTexts.push(await recognizeSegment(context, segment));
-      }
-      return joinSegmentTexts(segmentTexts, language === 'zh' ? '' : ' ');
+      const probabilities = await detectVoiceActivity(amplifyQuietAudio(samples));
+      const segments = findSegments(probabilities).map(({ start, end }) =>
+        samples.subarray(start * WINDOW_LENGTH, end * WINDOW_LENGTH),
+      );
+      return recognizers[language](segments, deadline);
     },
   };
 }

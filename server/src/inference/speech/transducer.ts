@@ -7,8 +7,10 @@ import { MAX_FEATURE_FRAME_COUNT, MEL_BAND_COUNT } from './networks/encoder';
 import type { SpeechModel } from './speechModel';
 import type { TokenSequence } from './tokenSequence';
 
-export interface RecognitionContext {
+interface RecognitionContext {
   model: SpeechModel;
+  /** The number of tokens in each prediction. */
+  topTokenCount: number;
   /** Epoch milliseconds. */
   deadline: number;
 }
@@ -56,6 +58,7 @@ class SegmentTransducer implements Transducer {
     const outputs = await runNetwork(this.context, this.context.model.joiner, {
       encoderProjection: createTensor(getRow(this.encoderProjections, frameIndex)),
       decoderProjections: stackRows(projections, HIDDEN_SIZE),
+      topTokenCount: createTensor(BigInt64Array.of(BigInt(this.context.topTokenCount))),
     });
     return sequences.map((_, index) => ({
       tokenIds: getRow<Int32Array>(outputs.tokenIds, index),

@@ -1,29 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { searchTokens } from '../../../src/inference/speech/beamSearch';
+import { BLANK, createFakeTransducer, ONE_FRAME } from './createFakeTransducer';
 
-const ONE_FRAME = [0, 1, 0];
-const BLANK = { tokens: [1], durations: ONE_FRAME };
-
-/** `getProbabilities` returns probabilities indexed by token id (0 is the blank) and by duration. */
-function runSearch(
-  frameCount: number,
-  getProbabilities: (frameIndex: number, tokenIds: number[]) => typeof BLANK,
-) {
-  const computeScores = (probabilities: number[]) =>
-    Float32Array.from(probabilities, (probability) => Math.log(probability + 1e-9));
-  return searchTokens({
-    frameCount,
-    predictNext: async (frameIndex, sequences) =>
-      sequences.map((sequence) => {
-        const { tokens, durations } = getProbabilities(frameIndex, sequence.listTokenIds());
-        return {
-          tokenIds: Int32Array.from(tokens.keys()),
-          tokenScores: computeScores(tokens),
-          durationScores: computeScores(durations),
-        };
-      }),
-  });
+function runSearch(...parameters: Parameters<typeof createFakeTransducer>) {
+  return searchTokens(createFakeTransducer(...parameters), Infinity);
 }
 
 it('advances by the predicted duration', async () => {
@@ -46,11 +27,19 @@ it('adds the probabilities of two alignments of one sequence', async () => {
   expect(tokenIds).toEqual([2]);
 });
 
-it('recovers from a first token that leads to improbable continuations', async () => {
-  const tokenIds = await runSearch(2, (frameIndex, [firstTokenId]) =>
-    frameIndex === 1 && firstTokenId === 2
-      ? BLANK
-      : { tokens: [0, 0.6, 0.4], durations: ONE_FRAME },
+it.each([
+  ['keeps', 1, [2]],
+  ['drops', 0.1, [1, 1]],
+])('%s a hypothesis that starts 0.4 behind at pruningMargin %f', async (_, margin, expected) => {
+  const transducer = createFakeTransducer(2, (_, [firstTokenId]) =>
+    firstTokenId === 2 ? BLANK : { tokens: [0, 0.6, 0.4], durations: ONE_FRAME },
   );
-  expect(tokenIds).toEqual([2]);
+  expect(await searchTokens(transducer, margin)).toEqual(expected);
+});
+
+it('does not prune a first token in favour of the empty sequence', async () => {
+  const transducer = createFakeTransducer(10, (frameIndex) =>
+    frameIndex === 0 ? { tokens: [0.999, 0.001], durations: ONE_FRAME } : BLANK,
+  );
+  expect(await searchTokens(transducer, 3)).toEqual([1]);
 });

@@ -129,19 +129,23 @@ describeWithFiles(
       it.each(clip.joiner_steps)('scores joiner step $step', async (expected) => {
         const frameOffset = expected.frame * 512;
         const { tokenIds, tokenScores, durationScores } = await model.joiner.run({
+          topTokenCount: createTensor(BigInt64Array.of(4n)),
           encoderProjection: createTensor(
             readValues(encoderOutputs.projection).slice(frameOffset, frameOffset + 512),
           ),
           decoderProjections: decoderOutputs[expected.step].projection,
         });
-        expect([...tokenIds.data].slice(0, 4)).toEqual(expected.top_token_ids);
+        expect([...tokenIds.data]).toEqual(expected.top_token_ids);
         expectValuesNear(readValues(tokenScores), expected.top_token_scores, tolerance.joiner);
         expectValuesNear(readValues(durationScores), expected.duration_scores, tolerance.joiner);
       });
 
       it('finds the expected tokens by beam search', async () => {
-        const transducer = await createTransducer({ model, deadline: Infinity }, features);
-        expect(await searchTokens(transducer)).toEqual(clip.beam.token_ids);
+        const transducer = await createTransducer(
+          { model, topTokenCount: 4, deadline: Infinity },
+          features,
+        );
+        expect(await searchTokens(transducer, Infinity)).toEqual(clip.beam.token_ids);
       });
     });
   },

@@ -3,8 +3,6 @@ import { selectRows } from './matrix';
 import type { NetworkBuilder } from './networkBuilder';
 import { listAllowedTokenIds } from './vocabulary';
 
-const TOP_TOKEN_COUNT = 4;
-
 /**
  * Joins one encoder frame with a batch of decoder projections. Scores are log-probabilities. The
  * output layer keeps only the rows of the tokens that `languageIndex` allows.
@@ -15,6 +13,7 @@ export function buildJoiner(network: NetworkBuilder, languageIndex: number): Net
     'batch',
     HIDDEN_SIZE,
   ]);
+  const topTokenCount = network.addInput('topTokenCount', 'int64', [1]);
   const hiddenState = network.addNode('Tanh', [network.add(decoderProjections, encoderProjection)]);
 
   const allowedIds = listAllowedTokenIds(network.weights, languageIndex);
@@ -23,10 +22,7 @@ export function buildJoiner(network: NetworkBuilder, languageIndex: number): Net
     weight: selectRows(network.getValues('joiner.output_linear.weight'), HIDDEN_SIZE, allowedIds),
     bias: selectRows(network.getValues('joiner.output_linear.bias'), 1, allowedIds),
   });
-  const topInputs = [
-    network.addNode('LogSoftmax', [logits]),
-    network.addIntegers([TOP_TOKEN_COUNT]),
-  ];
+  const topInputs = [network.addNode('LogSoftmax', [logits]), topTokenCount];
   const [tokenScores, rowIndices] = network.addMultiOutputNode('TopK', topInputs, 2);
   const tokenIds = network.gather(network.addConstant(Int32Array.from(allowedIds)), rowIndices);
   network.addOutput('tokenScores', tokenScores);

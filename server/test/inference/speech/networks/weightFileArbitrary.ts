@@ -16,14 +16,12 @@ function createFixedArray<Item>(item: fc.Arbitrary<Item>, length: number) {
   return fc.array(item, { minLength: length, maxLength: length });
 }
 
-const floatTensorArbitrary = fc
-  .array(sizeArbitrary, { maxLength: 3 })
-  .chain((shape) =>
-    createFixedArray(fc.float({ noNaN: true }), countElements(shape)).map((values) => ({
-      shape,
-      values,
-    })),
-  );
+const floatTensorArbitrary = fc.array(sizeArbitrary, { maxLength: 3 }).chain((shape) =>
+  createFixedArray(fc.float({ noNaN: true }), countElements(shape)).map((values) => ({
+    shape,
+    values,
+  })),
+);
 
 const quantizedTensorArbitrary = fc
   .record({
