@@ -22,6 +22,5 @@ export function createTaskContext(
   if (response.closed) handleClose();
   else response.once('close', handleClose);
 
-  const receivedAt = Date.now();
-  return { signal: controller.signal, receivedAt, deadline: receivedAt + timeoutMs, estimatedMs };
+  return { signal: controller.signal, deadline: Date.now() + timeoutMs, estimatedMs };
 }

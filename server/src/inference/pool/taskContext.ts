@@ -3,8 +3,6 @@ export interface TaskContext {
   /** Aborts when the client has disconnected or `deadline` has passed. */
   signal: AbortSignal;
   /** Milliseconds since the epoch. */
-  receivedAt: number;
-  /** Milliseconds since the epoch. */
   deadline: number;
   /** Approximate worker time of the whole request, which decides priority and admission. */
   estimatedMs: number;

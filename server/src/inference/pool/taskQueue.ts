@@ -9,7 +9,7 @@ const MAX_OVERDUE_MS = 5000;
 /** A bounded queue that runs short requests first and ages long ones, so that none starves. */
 export class TaskQueue<Entry extends { context: TaskContext }> {
   private entries: Entry[] = [];
-  private readonly admittedContexts = new WeakSet<TaskContext>();
+  private readonly admissionTimes = new WeakMap<TaskContext, number>();
 
   constructor(
     private readonly maxLength: number,
@@ -19,12 +19,16 @@ export class TaskQueue<Entry extends { context: TaskContext }> {
   /** Only a request's first task can be refused, so no finished work is discarded. */
   push(entry: Entry, runningEntries: Entry[]): void {
     const { context } = entry;
-    if (!this.admittedContexts.has(context) && !this.hasCapacity(context, runningEntries)) {
-      throw new ServiceError('server_busy', 'The task queue is full.');
+    if (!this.admissionTimes.has(context)) {
+      if (!this.hasCapacity(context, runningEntries)) {
+        throw new ServiceError('server_busy', 'The task queue is full.');
+      }
+      this.admissionTimes.set(context, Date.now());
     }
-    this.admittedContexts.add(context);
     this.entries.push(entry);
-    this.entries.sort((left, right) => getDueTime(left.context) - getDueTime(right.context));
+    this.entries.sort(
+      (left, right) => this.getDueTime(left.context) - this.getDueTime(right.context),
+    );
   }
 
   shift(): Entry | undefined {
@@ -42,15 +46,16 @@ export class TaskQueue<Entry extends { context: TaskContext }> {
   private hasCapacity(context: TaskContext, runningEntries: Entry[]): boolean {
     if (this.entries.length >= this.maxLength) return false;
     const [nextEntry] = this.entries;
-    if (nextEntry && Date.now() > getDueTime(nextEntry.context) + MAX_OVERDUE_MS) return false;
+    if (nextEntry && Date.now() > this.getDueTime(nextEntry.context) + MAX_OVERDUE_MS) return false;
     const backlogMs = [...runningEntries, ...this.entries]
-      .filter((other) => getDueTime(other.context) <= getDueTime(context))
+      .filter((other) => this.getDueTime(other.context) <= this.getDueTime(context))
       .reduce((total, other) => total + other.context.estimatedMs, 0);
     const finishTime = Date.now() + backlogMs / this.workerCount + context.estimatedMs;
     return backlogMs === 0 || finishTime <= context.deadline;
   }
-}
 
-function getDueTime(context: TaskContext): number {
-  return context.receivedAt + YIELD_FACTOR * context.estimatedMs;
+  /** Counted from admission to this queue, so time spent in another engine gives no priority. */
+  private getDueTime(context: TaskContext): number {
+    return (this.admissionTimes.get(context) ?? Date.now()) + YIELD_FACTOR * context.estimatedMs;
+  }
 }

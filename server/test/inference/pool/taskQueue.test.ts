@@ -1,10 +1,15 @@
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import type { TaskContext } from '../../../src/inference/pool/taskContext';
 import { TaskQueue } from '../../../src/inference/pool/taskQueue';
 import { createContext } from './createContext';
 
 // Two of these fit within the default deadline of a context, and three do not.
 const LONG_REQUEST = { estimatedMs: 22_000 };
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  return () => vi.useRealTimers();
+});
 
 function createEntry(overrides?: Partial<TaskContext>) {
   return { context: createContext(overrides) };
@@ -22,11 +27,11 @@ it('returns a short request before an earlier long one', () => {
 });
 
 it('returns a longer request first once it has waited several times its duration', () => {
-  const entries = [
-    createEntry(),
-    createEntry({ estimatedMs: 1000, receivedAt: Date.now() - 5000 }),
-  ];
-  expect(createQueue(entries).shift()).toBe(entries[1]);
+  const longerEntry = createEntry({ estimatedMs: 1000 });
+  const queue = createQueue([longerEntry]);
+  vi.advanceTimersByTime(5000);
+  queue.push(createEntry(), []);
+  expect(queue.shift()).toBe(longerEntry);
 });
 
 it('refuses a long request that the backlog would delay beyond its deadline', () => {
@@ -36,7 +41,8 @@ it('refuses a long request that the backlog would delay beyond its deadline', ()
 });
 
 it('refuses a request while a short one has been waiting for many seconds', () => {
-  const queue = createQueue([createEntry({ receivedAt: Date.now() - 10_000 })]);
+  const queue = createQueue([createEntry()]);
+  vi.advanceTimersByTime(10_000);
   expect(() => queue.push(createEntry(), [])).toThrow('queue is full');
 });
 
