@@ -1,6 +1,7 @@
 import type { Language } from '@tildes/domain/languages';
 import type { z } from 'zod';
 import type { HealthResponse } from '../src/health/healthSchema';
+import type { PhotoMode, PhotoResponse } from '../src/photo/photoSchema';
 import type { transcribeResponseSchema } from '../src/transcription/transcriptionSchema';
 import type {
   translateRequestSchema,
@@ -28,6 +29,10 @@ export class ApiClient {
 
   transcribe(audio: Uint8Array, lang: Language): Promise<z.infer<typeof transcribeResponseSchema>> {
     return this.postMultipart('/transcribe', { lang, audio });
+  }
+
+  readPhoto(image: Uint8Array, mode: PhotoMode): Promise<PhotoResponse> {
+    return this.postMultipart('/photo', { mode, image });
   }
 
   getHealth(): Promise<HealthResponse> {

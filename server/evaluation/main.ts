@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { meetsTarget, printMetrics } from '../dev/metrics';
 import { selectSuites } from '../dev/selectSuites';
 import { startLoopbackServer } from '../dev/startLoopbackServer';
+import { generatedPhotoSuite, realPhotoSuite } from './photo/photoSuites';
 import { scriptSuite } from './scriptSuite';
 import { speechSuite } from './speech/speechSuite';
 import { createPhraseTable } from '../src/translation/phraseTable';
@@ -15,6 +16,8 @@ const SUITES: EvaluationSuite[] = [
   tatoebaSuite,
   speechSuite,
   scriptSuite,
+  realPhotoSuite,
+  generatedPhotoSuite,
 ];
 
 const { values: options, positionals: suiteNames } = parseArgs({

@@ -36,7 +36,8 @@ export function markDisputedGlyphs(reading: Glyph[], secondReading: Glyph[]): Gl
   );
 }
 
-function foldGlyph({ character }: Glyph): string {
+function foldGlyph({ character }: Glyph, index: number, glyphs: Glyph[]): string {
+  if (character === 'I' && glyphs[index + 1]?.character === 'U') return character;
   return EQUIVALENT_CHARACTERS.find((group) => group.includes(character))?.[0] ?? character;
 }
 

@@ -4,14 +4,14 @@ import { getRegionPoint, rotatePoint, type Region } from './region';
 export interface Crop {
   width: number;
   height: number;
-  /** One array for each channel, row by row, from 0 to 255. */
-  planes: Float32Array[];
+  /** One array for each channel, row by row. */
+  planes: Uint8Array[];
 }
 
 /** Resamples `region` bilinearly. Points outside the image repeat its border. */
 export function cropRegion(image: Bitmap, region: Region, width: number, height: number): Crop {
   const { pixels, channelCount } = image;
-  const planes = Array.from({ length: channelCount }, () => new Float32Array(width * height));
+  const planes = Array.from({ length: channelCount }, () => new Uint8Array(width * height));
   const [scaleX, scaleY] = [region.width / width, region.height / height];
   const step = rotatePoint({ x: scaleX, y: 0 }, region.angle);
   for (let row = 0; row < height; row++) {
@@ -40,7 +40,7 @@ export function cropRegion(image: Bitmap, region: Region, width: number, height:
   return { width, height, planes };
 }
 
-interface Levels {
+export interface Levels {
   dark: number;
   light: number;
 }
@@ -52,7 +52,7 @@ const MIN_LEVEL_RANGE = 24;
 export function measureLevels({ planes, width, height }: Crop): Levels {
   const histogram = new Uint32Array(256);
   for (const plane of planes) {
-    for (let index = 0; index < plane.length; index++) histogram[Math.round(plane[index])]++;
+    for (let index = 0; index < plane.length; index++) histogram[plane[index]]++;
   }
   const findLevel = (fraction: number): number => {
     let remainingCount = fraction * planes.length * width * height;
@@ -60,19 +60,4 @@ export function measureLevels({ planes, width, height }: Crop): Levels {
   };
   const light = findLevel(1 - OUTLIER_FRACTION);
   return { dark: Math.min(findLevel(OUTLIER_FRACTION), light - MIN_LEVEL_RANGE), light };
-}
-
-/** Packs the planes in the models' BGR order, mapping `dark` to -1 and `light` to 1. */
-export function createModelInput(crop: Crop, { dark, light }: Levels): Float32Array {
-  const planeSize = crop.width * crop.height;
-  const input = new Float32Array(3 * planeSize);
-  const gain = 2 / (light - dark);
-  const [red, green = red, blue = red] = crop.planes;
-  [blue, green, red].forEach((plane, channel) => {
-    for (let index = 0; index < planeSize; index++) {
-      const value = (plane[index] - dark) * gain - 1;
-      input[channel * planeSize + index] = Math.min(1, Math.max(-1, value));
-    }
-  });
-  return input;
 }

@@ -1,3 +1,5 @@
+const LOOK_ALIKE_LETTERS: Record<string, string[]> = { 0: [...'Oo'], 1: [...'lILi'] };
+
 export interface DecodedCharacter {
   character: string;
   /** The centre of the frames that emitted the character, as a fraction of all frames. */
@@ -15,15 +17,25 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Deco
     const index = findMaximumIndex(scores);
     if (index !== 0 && index !== previousIndex) {
       const position = (frame + 0.5) / frameCount;
-      characters.push({ character: alphabet[index], position, confidence: scores[index] });
+      characters.push({
+        character: alphabet[index],
+        position,
+        confidence: getConfidence(scores, index, alphabet),
+      });
     } else if (index !== 0) {
       const repeated = characters[characters.length - 1];
       repeated.position += 0.5 / frameCount;
-      repeated.confidence = Math.max(repeated.confidence, scores[index]);
+      repeated.confidence = Math.max(repeated.confidence, getConfidence(scores, index, alphabet));
     }
     previousIndex = index;
   }
   return characters;
+}
+
+/** Doubt between a digit and a letter of the same shape is no doubt about the number. */
+function getConfidence(scores: Float32Array, index: number, alphabet: string[]): number {
+  const letters = LOOK_ALIKE_LETTERS[alphabet[index]] ?? [];
+  return letters.reduce((sum, letter) => sum + scores[alphabet.indexOf(letter)], scores[index]);
 }
 
 function findMaximumIndex(scores: Float32Array): number {

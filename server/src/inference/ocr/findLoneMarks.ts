@@ -1,10 +1,9 @@
 import { cropRegion } from './crop';
 import type { Bitmap } from './decodeImage';
-import { findComponents } from './findComponents';
-import { enclosePoints, getImageRegion, getRegionOffset, type Region } from './region';
+import { createMask, findComponents } from './findComponents';
+import { enclosePoints, getRegionOffset, type Region } from './region';
 import { computeMedian, findMinimum } from './statistics';
 
-const MAP_LINE_HEIGHT = 28;
 const INK_LEVEL = 175;
 const MAX_MARK_COUNT = 100;
 // Lengths are in line heights.
@@ -18,28 +17,8 @@ export function findLoneMarks(image: Bitmap, regions: Region[]): Region[] {
   if (regions.length === 0) return [];
   const lineHeight = computeMedian(regions.map(({ height }) => height));
   const angle = computeMedian(regions.map((region) => region.angle));
-  const scale = Math.min(1, MAP_LINE_HEIGHT / lineHeight);
-  const map = cropRegion(
-    image,
-    getImageRegion(image),
-    Math.ceil(image.width * scale),
-    Math.ceil(image.height * scale),
-  );
-  return findComponents(
-    map.planes[0],
-    map.width,
-    (value) => value < INK_LEVEL,
-    MAP_LINE_HEIGHT ** 2,
-  )
-    .map((points) =>
-      enclosePoints(
-        points.map(({ x, y }) => ({
-          x: ((x + 0.5) * image.width) / map.width,
-          y: ((y + 0.5) * image.height) / map.height,
-        })),
-        angle,
-      ),
-    )
+  return findComponents(createMask(image.pixels, 0, INK_LEVEL), image.width, lineHeight ** 2)
+    .map((points) => enclosePoints(points, angle))
     .filter(
       ({ width, height }) =>
         Math.max(width, height) > MIN_MARK_SIZE * lineHeight &&
@@ -47,7 +26,7 @@ export function findLoneMarks(image: Bitmap, regions: Region[]): Region[] {
     )
     .filter(
       (mark) =>
-        isIsolated(image, mark, CLEARANCE * lineHeight) && isBesideText(mark, regions, lineHeight),
+        isBesideText(mark, regions, lineHeight) && isIsolated(image, mark, CLEARANCE * lineHeight),
     )
     .slice(0, MAX_MARK_COUNT)
     .map((mark) => ({

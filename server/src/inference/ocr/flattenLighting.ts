@@ -9,16 +9,19 @@ const STRONG_INK_FRACTION = 0.005;
 const TARGET_INK_LEVEL = 200;
 const MAX_GAIN = 4;
 
+/** The ink level from 0 to 255, indexed by background × 256 + pixel. */
+const INK_LEVELS = Uint8Array.from({ length: 256 * 256 }, (_, index) => {
+  const ratio = ((index % 256) + 1) / (Math.floor(index / 256) + 1);
+  return 255 * (ratio <= 1 ? 1 - ratio : Math.max(0, 1 - 1 / ratio - LIGHT_INK_THRESHOLD));
+});
+
 /** Divides by the local background, which turns a shadowed or tinted page into dark ink on white. */
 export async function flattenLighting(image: Bitmap): Promise<Bitmap> {
-  const background = await estimateBackground(image);
   const { pixels } = image;
   const histogram = new Uint32Array(256);
-  const result = new Uint8Array(pixels.length);
+  const result = await estimateBackground(image);
   for (let index = 0; index < pixels.length; index++) {
-    const ratio = (pixels[index] + 1) / (background[index] + 1);
-    result[index] =
-      255 * (ratio <= 1 ? 1 - ratio : Math.max(0, 1 - 1 / ratio - LIGHT_INK_THRESHOLD));
+    result[index] = INK_LEVELS[result[index] * 256 + pixels[index]];
     histogram[result[index]]++;
   }
   let count = 0;
@@ -26,9 +29,8 @@ export async function flattenLighting(image: Bitmap): Promise<Bitmap> {
     (levelCount) => (count += levelCount) >= STRONG_INK_FRACTION * pixels.length,
   );
   const gain = Math.min(MAX_GAIN, Math.max(1, TARGET_INK_LEVEL / strongInkLevel));
-  for (let index = 0; index < result.length; index++) {
-    result[index] = Math.max(0, 255 - gain * result[index]);
-  }
+  const outputLevels = Uint8ClampedArray.from(histogram.keys(), (level) => 255 - gain * level);
+  for (let index = 0; index < result.length; index++) result[index] = outputLevels[result[index]];
   return { ...image, pixels: result };
 }
 

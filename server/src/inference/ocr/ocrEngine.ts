@@ -2,8 +2,8 @@ import { decodeImage, type Bitmap } from './decodeImage';
 import { flattenLighting } from './flattenLighting';
 import { separateInkLayers } from './inkLayers';
 import type { OcrPage, OcrTask, TextBox } from './ocrPage';
-import { findPageAngle, readSceneRegion } from './orientation';
-import { readTableCell } from './readTableCell';
+import { findPageAngle, readSceneRegions } from './orientation';
+import { readTableCells } from './readTableCells';
 import { enclosePoints, getCorners, getImageRegion, type Region } from './region';
 import { computeMean } from './statistics';
 import { findTableCells } from './tableCells';
@@ -16,7 +16,7 @@ const MIN_BOX_CONFIDENCE = 0.5;
 
 interface OcrModels {
   detectText: TextDetector;
-  recognizeText: TextRecognizer;
+  recognizeLines: TextRecognizer;
 }
 
 export async function loadOcrEngine(
@@ -24,7 +24,7 @@ export async function loadOcrEngine(
 ): Promise<(task: OcrTask) => Promise<OcrPage>> {
   const models = {
     detectText: await loadTextDetector(threadCount),
-    recognizeText: await loadTextRecognizer(threadCount),
+    recognizeLines: await loadTextRecognizer(threadCount),
   };
   return async ({ image, isTable }) => {
     const page = await (isTable ? readTable(image, models) : readScene(image, models));
@@ -35,31 +35,28 @@ export async function loadOcrEngine(
 async function readScene(bytes: Uint8Array, models: OcrModels): Promise<OcrPage> {
   const image = await decodeImage(bytes);
   const { regions, angle } = await detectUprightText(image, models);
-  const boxes: TextBox[] = [];
-  for (const region of regions)
-    boxes.push(await readSceneRegion(image, region, models.recognizeText));
+  const boxes = await readSceneRegions(image, regions, models.recognizeLines);
   return { width: image.width, height: image.height, angle, boxes };
 }
 
 async function readTable(bytes: Uint8Array, models: OcrModels): Promise<OcrPage> {
   const layers = separateInkLayers(await flattenLighting(await decodeImage(bytes)));
-  const { regions, angle, frame } = await detectUprightText(layers.allInk, models);
-  const cells = await findTableCells(layers, regions, (image) => models.detectText(image, frame));
-  const boxes: TextBox[] = [];
-  for (const cell of cells) boxes.push(await readTableCell(cell, models.recognizeText));
+  const { regions, angle } = await detectUprightText(layers.allInk, models);
+  const cells = await findTableCells(layers, regions, models.detectText);
+  const boxes = await readTableCells(cells, models.recognizeLines);
   return { width: layers.allInk.width, height: layers.allInk.height, angle, boxes };
 }
 
 async function detectUprightText(
   image: Bitmap,
-  { detectText, recognizeText }: OcrModels,
-): Promise<{ regions: Region[]; angle: number; frame: Region }> {
+  { detectText, recognizeLines }: OcrModels,
+): Promise<{ regions: Region[]; angle: number }> {
   const imageFrame = getImageRegion(image);
   const regions = await detectText(image, imageFrame);
-  const angle = await findPageAngle(image, regions, recognizeText);
-  if (Math.abs(angle) <= MAX_DETECTION_TILT) return { regions, angle, frame: imageFrame };
+  const angle = await findPageAngle(image, regions, recognizeLines);
+  if (Math.abs(angle) <= MAX_DETECTION_TILT) return { regions, angle };
   const frame = enclosePoints(getCorners(imageFrame), angle);
-  return { regions: await detectText(image, frame), angle, frame };
+  return { regions: await detectText(image, frame), angle };
 }
 
 function isLegible({ glyphs }: TextBox): boolean {

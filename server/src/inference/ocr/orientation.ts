@@ -20,7 +20,7 @@ export function scoreReading(glyphs: Glyph[]): number {
 export async function findPageAngle(
   image: Bitmap,
   regions: Region[],
-  recognizeText: TextRecognizer,
+  recognizeLines: TextRecognizer,
 ): Promise<number> {
   const isSideways = computeSum(regions.map(({ width, height }) => height - width)) > 0;
   const lines = regions
@@ -30,7 +30,9 @@ export async function findPageAngle(
   let forwardAdvantage = 0;
   for (const line of lines.slice(0, SAMPLE_LINE_COUNT)) {
     const sample = { ...line, width: Math.min(line.width, MAX_SAMPLE_ASPECT_RATIO * line.height) };
-    const [forward, backward] = await readBothDirections(image, sample, recognizeText);
+    const [forward, backward] = await recognizeLines(
+      [sample, turnRegion(sample, 2)].map((region) => ({ image, region })),
+    );
     forwardAdvantage += scoreReading(forward.glyphs) - scoreReading(backward.glyphs);
     if (Math.abs(forwardAdvantage) >= DECISIVE_ADVANTAGE) break;
   }
@@ -41,34 +43,28 @@ export async function findPageAngle(
   return forwardAdvantage >= 0 ? axisAngle : axisAngle + Math.PI;
 }
 
-/** Reads a line of a scene, where signs may run across the dominant direction. */
-export async function readSceneRegion(
+/** Reads the lines of a scene, where signs may run across the dominant direction. */
+export async function readSceneRegions(
   image: Bitmap,
-  region: Region,
-  recognizeText: TextRecognizer,
-): Promise<TextBox> {
-  if (region.height < MIN_VERTICAL_ASPECT_RATIO * region.width) {
-    return readRegion(image, region, recognizeText);
-  }
-  const [downward, upward] = await readBothDirections(image, turnRegion(region, 1), recognizeText);
-  return scoreReading(downward.glyphs) >= scoreReading(upward.glyphs) ? downward : upward;
-}
-
-async function readBothDirections(
-  image: Bitmap,
-  region: Region,
-  recognizeText: TextRecognizer,
+  regions: Region[],
+  recognizeLines: TextRecognizer,
 ): Promise<TextBox[]> {
-  return [
-    await readRegion(image, region, recognizeText),
-    await readRegion(image, turnRegion(region, 2), recognizeText),
-  ];
-}
-
-async function readRegion(
-  image: Bitmap,
-  region: Region,
-  recognizeText: TextRecognizer,
-): Promise<TextBox> {
-  return { ...region, glyphs: await recognizeText(cropLine(image, region), region) };
+  const readings = await recognizeLines(
+    regions.flatMap((source) => {
+      const isVertical = source.height >= MIN_VERTICAL_ASPECT_RATIO * source.width;
+      return (isVertical ? [1, 3] : [0]).map((turnCount) => ({
+        image,
+        source,
+        region: turnRegion(source, turnCount),
+      }));
+    }),
+  );
+  return regions
+    .flatMap(
+      (region) =>
+        findMinimum(readings, ({ source, glyphs }) =>
+          source === region ? -scoreReading(glyphs) : Infinity,
+        ) ?? [],
+    )
+    .map(({ region, glyphs }) => ({ ...region, glyphs }));
 }

@@ -4,8 +4,16 @@ import { findLoneMarks } from './findLoneMarks';
 import { fitRegionToInk } from './fitRegionToInk';
 import type { InkLayers } from './inkLayers';
 import { findRuns } from './inkProfile';
-import { getRegionOffset, sliceRegion, type Region } from './region';
+import {
+  enclosePoints,
+  getCorners,
+  getRegionOffset,
+  sliceRegion,
+  type Point,
+  type Region,
+} from './region';
 import { computeMedian } from './statistics';
+import type { TextDetector } from './textDetector';
 import { cropLine } from './textRecognizer';
 
 /** Black print keeps this fraction of its contrast in the dark layer; a trace of red ink does not. */
@@ -24,26 +32,16 @@ export interface TableCell {
 export async function findTableCells(
   { allInk, darkInk }: InkLayers,
   regions: Region[],
-  detectRegions: (image: Bitmap) => Promise<Region[]>,
+  detectText: TextDetector,
 ): Promise<TableCell[]> {
   const lineHeight = computeMedian(regions.map(({ height }) => height));
   const createCells = (region: Region, images: Bitmap[]): TableCell[] =>
     fitRegionToInk(images[0], region, lineHeight).map((part) => ({ region: part, images }));
 
   const darkCells = darkInk
-    ? (await detectRegions(darkInk))
-        .filter(
-          (region) =>
-            measureContrast(darkInk, region) >
-            MIN_DARK_CONTRAST_RATIO * measureContrast(allInk, region),
-        )
-        .flatMap((region) => {
-          const inkRatio = measureInk(darkInk, region) / measureInk(allInk, region);
-          return createCells(
-            region,
-            inkRatio < MAX_OVERPRINTED_INK_RATIO ? [darkInk, allInk] : [allInk],
-          );
-        })
+    ? (await detectOverprintedText(allInk, darkInk, regions, detectText)).flatMap((region) =>
+        createCells(region, [darkInk, allInk]),
+      )
     : [];
   const remainingCells = regions
     .flatMap((region) => createCells(region, [allInk]))
@@ -56,13 +54,44 @@ export async function findTableCells(
   return [...cells, ...marks.map((region) => ({ region, images: [allInk] }))];
 }
 
+async function detectOverprintedText(
+  allInk: Bitmap,
+  darkInk: Bitmap,
+  regions: Region[],
+  detectText: TextDetector,
+): Promise<Region[]> {
+  const hasDarkInk = (region: Region): boolean =>
+    measureContrast(darkInk, region) > MIN_DARK_CONTRAST_RATIO * measureContrast(allInk, region);
+  const redRegions = regions.filter(
+    (region) =>
+      measureInk(darkInk, region) < MAX_OVERPRINTED_INK_RATIO * measureInk(allInk, region),
+  );
+  if (!redRegions.some(hasDarkInk)) return [];
+  const plainRegions = regions.filter((region) => !redRegions.includes(region));
+  const frame = enclosePoints(
+    redRegions.flatMap((region) =>
+      getCorners({ ...region, width: region.width + 4 * region.height, height: 3 * region.height }),
+    ),
+    computeMedian(regions.map(({ angle }) => angle)),
+  );
+  return (await detectText(darkInk, frame)).filter(
+    (region) =>
+      hasDarkInk(region) && !plainRegions.some((plainRegion) => containsPoint(plainRegion, region)),
+  );
+}
+
+function containsPoint(region: Region, point: Point): boolean {
+  const { x, y } = getRegionOffset(region, point);
+  return Math.abs(x) < region.width / 2 && Math.abs(y) < region.height / 2;
+}
+
 function measureContrast(image: Bitmap, region: Region): number {
-  const { dark, light } = measureLevels(cropLine(image, region));
+  const { dark, light } = measureLevels(cropLine({ image, region }));
   return light - dark;
 }
 
 function measureInk(image: Bitmap, region: Region): number {
-  return cropLine(image, region).planes[0].reduce((sum, value) => sum + 255 - value, 0);
+  return cropLine({ image, region }).planes[0].reduce((sum, value) => sum + 255 - value, 0);
 }
 
 /** Returns the parts of `cell` that none of `otherCells` covers. */

@@ -1,4 +1,4 @@
-import { findComponents } from './findComponents';
+import { createMask, findComponents } from './findComponents';
 import { enclosePoints, type Point, type Region } from './region';
 import { computeMean, computeMedian } from './statistics';
 
@@ -12,7 +12,7 @@ const UNCLIP_RATIO = 1.6;
 
 /** Converts the detector's probability map to regions, each within 45° of horizontal. */
 export function extractTextRegions(probabilities: Float32Array, mapWidth: number): Region[] {
-  const components = findComponents(probabilities, mapWidth, (value) => value > PIXEL_THRESHOLD)
+  const components = findComponents(createMask(probabilities, PIXEL_THRESHOLD, Infinity), mapWidth)
     .sort((left, right) => right.length - left.length)
     .slice(0, MAX_REGION_COUNT);
   const cores = components.map((points) => enclosePoints(points, computeTilt(points)));

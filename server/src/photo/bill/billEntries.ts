@@ -5,6 +5,7 @@ import { isCategory, isStrayCharacter, type BillToken } from './billTokens';
 
 // Lengths are in line heights.
 const MAX_ROW_PITCH = 3;
+const GAP_COST = 0.05;
 /** A printer can place the first item on or slightly above the form's own headings. */
 const MAX_MISREGISTRATION = 1.5;
 
@@ -14,18 +15,47 @@ export interface BillEntry {
   numbers: BillToken[];
 }
 
-/** Splits a row after each run of numbers, so any count of name and amount groups is handled. */
-export function splitBillEntries(row: BillToken[]): BillEntry[] {
-  const groups: { words: BillToken[]; numbers: BillToken[] }[] = [];
-  for (const token of row.filter((candidate) => !isStrayCharacter(candidate))) {
-    const group = groups.at(-1);
-    if (token.kind === 'number') group?.numbers.push(token);
-    else if (group?.numbers.length === 0) group.words.push(token);
-    else groups.push({ words: [token], numbers: [] });
+interface TokenGroup {
+  words: BillToken[];
+  numbers: BillToken[];
+}
+
+export function findBillEntries(rows: BillToken[][]): BillEntry[] {
+  const groups = rows.flatMap(splitGroups);
+  const entries = groups.flatMap(({ words, numbers }): BillEntry[] =>
+    numbers.length > 0 && words.length > 0
+      ? [{ name: chooseName(words, numbers), numbers }]
+      : words.map((name) => ({ name, numbers: [] })),
+  );
+  const blankFields = entries.filter(({ numbers }) => numbers.length === 0);
+  const strayAmounts = groups
+    .flatMap(({ words, numbers }) => (words.length === 0 ? numbers : []))
+    .filter(({ text }) => text.includes('.'));
+  for (const amount of strayAmounts) {
+    findMinimum(blankFields, ({ name }) => getFieldDistance(name, amount))?.numbers.push(amount);
   }
-  return groups
-    .filter(({ numbers }) => numbers.length > 0)
-    .map(({ words, numbers }) => ({ name: chooseName(words, numbers), numbers }));
+  return entries.filter(({ numbers }) => numbers.length > 0);
+}
+
+/** Splits a row after each run of numbers, so any count of name and amount groups is handled. */
+function splitGroups(row: BillToken[]): TokenGroup[] {
+  const groups: TokenGroup[] = [];
+  for (const token of row.filter((candidate) => !isStrayCharacter(candidate))) {
+    const isNumber = token.kind === 'number';
+    const lastGroup = groups.at(-1);
+    if (!lastGroup || (!isNumber && lastGroup.numbers.length > 0))
+      groups.push({ words: [], numbers: [] });
+    groups[groups.length - 1][isNumber ? 'numbers' : 'words'].push(token);
+  }
+  return groups;
+}
+
+/** On a preprinted form an amount stands under its name, or beside it but off its line. */
+function getFieldDistance(name: BillToken, amount: BillToken): number {
+  const [gap, drop] = [computeGap(name, amount), amount.y - name.y];
+  const isBeside = amount.left > name.left && Math.abs(drop) < MAX_MISREGISTRATION;
+  const isUnder = gap < 0 && drop > 0 && drop < MAX_ROW_PITCH && name.kind !== 'label';
+  return isBeside || isUnder ? Math.abs(drop) + GAP_COST * Math.max(0, gap) : Infinity;
 }
 
 /** The other words are blank fields of the form, or columns such as category and manufacturer. */

@@ -24,7 +24,7 @@ const COUNT_UNIT =
   '(?:每?[项次盒支瓶袋片粒个天日包套根只张例组份副剂贴付条块板丸管针人克]|小时|部位|人次|床日|人份)';
 const MEASURE = String.raw`\d+(?:\.\d+)? ?(?:[mμuk]?g|m[lL1]|ML|MG|I?U|万(?:单位|I?U)|[cm]m)`;
 const PACK_SIZE = String.raw`[*×xX] ?\d+(?:[sST]|${COUNT_UNIT})?`;
-const GROUPED_DIGITS = String.raw`\d{1,3}(?:[,.] ?\d{3})+ ?\. ?\d\d(?![\d.])|\d{1,3}(?:, ?\d{3})+(?:\.\d)?`;
+const GROUPED_DIGITS = String.raw`\d{1,3}(?:(?:,|\.(?! ?00)) ?\d{3})+ ?\. ?\d\d(?![\d.])|\d{1,3}(?:, ?\d{3})+(?:\.\d)?`;
 /** Two decimals end the number where another number or a date is boxed with it. */
 const DECIMALS = String.raw` ?\. ?(?:\d\d(?=\d+[./]\d)|\d{1,4})`;
 
@@ -40,13 +40,16 @@ const RULES: TokenRule<BillTokenKind>[] = [
   ],
   [
     'ignored',
-    createPattern`(?:${MEASURE}|\d+${COUNT_UNIT}(?=[*×xX/]))(?:[:/]${MEASURE}| ?${PACK_SIZE}|/${COUNT_UNIT})*|${PACK_SIZE}(?![\d.])(?<=\h)`,
+    createPattern`(?:${MEASURE}|\d+${COUNT_UNIT}(?=[*×xX/]))(?:[:/]${MEASURE}| ?${PACK_SIZE}|/${COUNT_UNIT})*`,
   ],
   [
     'ignored',
-    createPattern`(?<!\h ?)(?:${COUNT_UNIT}|元|[甲乙丙]类?|[无有全]自[付费]|自费|医保[内外]?)(?!\h|\s\h(?!\h))`,
+    createPattern`(?<!\h|(?<!\h)\h\s)(?:${COUNT_UNIT}|元|[甲乙丙]类?|[无有全]自[付费]|自费|医保[内外]?)(?!\h|\s\h(?!\h))`,
   ],
-  ['name', createPattern`(?:(?<![\d.])(?:0\.\d{1,2}|\d{1,2})%(?=\h))?${NAME_SOURCE}`],
+  [
+    'name',
+    createPattern`(?:(?<![\d.])(?:0\. ?\d{1,2}|\d{1,2})% ?(?=[氯葡碳甘乙利]))?${NAME_SOURCE}`,
+  ],
   ['ignored', createPattern`(?<![\d.])\d+(?:\.\d+)? ?%`],
   ['number', createPattern`(?:¥ ?)?(?:(?<![\dA-Za-z\-])-)?(?:${GROUPED_DIGITS}|\d+${DECIMALS})`],
   ['ignored', createPattern`\d+(?:[/:\-]\d+)+|[A-Za-z]+\d+`],
@@ -58,7 +61,7 @@ const TOTAL_PATTERN = /合计|总计|共计|总金?额|总费用|[大小]写|应
 const PAYMENT_PATTERN =
   /统筹|医保|基金|[账帐]户|个[人账帐]|自[付负费理]|现金|支付|[预补][缴交收]|退[费款还]|[应实]退|实[收付缴]|找[零补]|余额|[起封][付顶]|报销|救助|补[助充偿贴]|减免|优惠|误差|舍入|微信|银[行联]|刷卡|大[病额]|公务员|保险|累计|范围|小计|押金|欠费|记[账帐]|结[算余]|负担|超限/;
 const FORM_PATTERN =
-  /姓名|性别|年龄|[^挂\d]号$|[号代编验]码|日期|时间|天数|科[室别]|病[区房]$|医[生师院]$|[收交]款|收费员|复核|操作员|电话|地址|类[型别]|票据|发票|收据|清单|窗口|印制|^项目|名称|规格|数量|单[价位]|金额|备注|等级$|信息|比例/;
+  /姓名|性别|年龄|[^挂家通\d]号$|[号代编验]码|日期|(?<![酶原血])时间|天数|科[室别]|病[区房]$|医[生师院]$|[收交]款|收费员|复核|操作员|电话|地址|类[型别]|票据|发票|收据|清单|窗口|印制|^项目|名称|规格|数量|单[价位]|金额|备注|等级$|信息|比例/;
 const SINGLE_CHARACTER_ITEMS = '钾钠氯钙镁磷铁锌氧';
 
 export function tokenizeBillRow(row: TextSpan): BillToken[] {

@@ -3,7 +3,7 @@ import type { TextSpan } from '../layout/textSpan';
 import { translateName, type Phrase } from '../names/translateName';
 import type { BillRow, PhotoResponse } from '../photoSchema';
 import { joinWrappedNames } from '../table/joinWrappedNames';
-import { selectItemEntries, splitBillEntries } from './billEntries';
+import { findBillEntries, selectItemEntries } from './billEntries';
 import { tokenizeBillRow } from './billTokens';
 import { chooseTotal, listTotalReadings } from './printedTotals';
 import { AMOUNT_RULES, readCharge } from './readCharge';
@@ -23,7 +23,7 @@ export function parseBill(rows: TextSpan[]): ParsedBill {
   joinWrappedNames(tokenRows);
   const tokens = tokenRows.flat();
   const labels = tokens.filter(({ kind }) => kind === 'label');
-  const entries = tokenRows.flatMap(splitBillEntries);
+  const entries = findBillEntries(tokenRows);
   const items = selectItemEntries(entries, tokens);
   const totalReadings = listTotalReadings(entries, tokens);
   const totalsFen = totalReadings.map(({ fen }) => fen);

@@ -1,4 +1,4 @@
-import { isDisputed } from '../layout/textSpan';
+import { computeGap, isDisputed } from '../layout/textSpan';
 import type { BillEntry } from './billEntries';
 import type { BillToken } from './billTokens';
 import { parseCapitalAmount } from './capitalAmount';
@@ -12,10 +12,10 @@ interface TotalReading {
 
 /** Lists the readings in order of trust: capital numerals, then digits from the bottom up. */
 export function listTotalReadings(entries: BillEntry[], tokens: BillToken[]): TotalReading[] {
-  const capitalReadings = tokens
-    .filter(({ kind }) => kind === 'capitalAmount')
-    .flatMap(({ text }) => parseCapitalAmount(text) ?? [])
-    .map((fen) => ({ fen, isDisputed: false }));
+  const capitalReadings = tokens.flatMap((token) => {
+    const fen = token.kind === 'capitalAmount' ? parseCapitalAmount(token.text) : null;
+    return fen === null ? [] : [{ fen, isDisputed: isIncomplete(token, tokens) }];
+  });
   const totalEntries = entries.filter(
     ({ name }) => name.kind === 'totalLabel' || name.kind === 'capitalAmount',
   );
@@ -30,6 +30,16 @@ export function listTotalReadings(entries: BillEntry[], tokens: BillToken[]): To
   return [...capitalReadings, ...digitReadings];
 }
 
+/** A misread numeral splits the amount, and the remainder looks like a name that touches it. */
+function isIncomplete(amount: BillToken, tokens: BillToken[]): boolean {
+  return tokens.some(
+    (token) =>
+      token.kind === 'name' &&
+      Math.abs(token.y - amount.y) < amount.height / 2 &&
+      computeGap(token, amount) < amount.height / 2,
+  );
+}
+
 /** A total is certain when the rows add up to it, or when no other printing contradicts it. */
 export function chooseTotal(
   readings: TotalReading[],
@@ -40,6 +50,6 @@ export function chooseTotal(
     readings.some((other) => other !== reading && other.fen === reading.fen),
   );
   if (repeatedReading) return { fen: repeatedReading.fen, isUncertain: false };
-  const [reading] = readings;
+  const reading = readings.find((candidate) => !candidate.isDisputed) ?? readings.at(0);
   return reading && { fen: reading.fen, isUncertain: reading.isDisputed || readings.length > 1 };
 }

@@ -7,7 +7,7 @@ import type { PrintedRange } from './selectRange';
 
 // Lengths are in line heights.
 const MAX_ROW_OFFSET = 0.5;
-const MIN_NUMBER_GAP = 0.4;
+const MIN_NUMBER_GAP = 0.6;
 const MIN_MARKED_ROW_COUNT = 3;
 const MIN_MARKED_FRACTION = 0.8;
 /** A number this many times its neighbour has probably lost its decimal point. */
@@ -122,6 +122,10 @@ function listAlternativeReadings({
   }
   if (min && max && max > SUSPICIOUS_LIMIT_RATIO * min) {
     alternatives.push({ value, range: range.replace(/(?<=[-~])\d+$/, restorePoint) });
+  }
+  // A misread unit that touches the range, such as % read as 96, lengthens its upper limit.
+  if (min && max && max > SUSPICIOUS_LIMIT_RATIO ** 2 * min) {
+    alternatives.push({ value, range: range.slice(0, -2) }, { value, range: range.slice(0, -3) });
   }
   // The I of a unit that touches the range, as in 0-34IU/L, is read as a digit.
   if (selectTokens(tokens, 'unit').some(({ text }) => text.startsWith('U'))) {

@@ -6,6 +6,7 @@ import { selectTokens, type LabToken } from './labTokens';
 
 /** Line heights. */
 const MAX_CONTINUATION_PITCH = 2.4;
+const INLINE_LABEL = /^(?:结果|单位|正常值|参考.{1,2})$/;
 
 /** A name or label, with the tokens that follow it up to the next one. */
 export interface LabEntry {
@@ -27,13 +28,15 @@ export function splitEntries(rows: LabToken[][]): LabEntry[] {
     let entry: LabEntry | undefined;
     row.forEach((token, index) => {
       if (startsEntry(row, index, entry)) {
-        entry = { name: token, tokens: [], continuation: [] };
+        const leadingCodes = isLeadingCode(row, index - 1) ? [row[index - 1]] : [];
+        entry = { name: token, tokens: leadingCodes, continuation: [] };
         entries.push(entry);
-      } else if (!isRowNumber(row, index, entry)) {
+      } else if (!isRowNumber(row, index, entry) && !isLeadingCode(row, index)) {
         (entry?.tokens ?? strayTokens).push(token);
       }
     });
   }
+  mergeInlineFields(entries);
   const items = entries.filter(
     ({ name, tokens }) => name.kind !== 'label' && selectData(tokens).length > 0,
   );
@@ -45,9 +48,13 @@ function startsEntry(row: LabToken[], index: number, entry: LabEntry | undefined
   const { kind, text, span } = row[index];
   if (kind === 'label') return true;
   if (kind === 'name') return text.length > 1 || !entry || translateName(span).kk !== null;
-  if (kind !== 'code' || row[index + 1]?.kind === 'name') return false;
+  if (kind !== 'code' || isLeadingCode(row, index)) return false;
   // After a value, Latin letters are more often a misread unit than the next panel's name.
   return !entry || (selectData(entry.tokens).length > 0 && text.length > 1 && isKnownCode(text));
+}
+
+function isLeadingCode(row: LabToken[], index: number): boolean {
+  return row[index]?.kind === 'code' && row[index + 1]?.kind === 'name';
 }
 
 function isRowNumber(row: LabToken[], index: number, entry: LabEntry | undefined): boolean {
@@ -55,8 +62,20 @@ function isRowNumber(row: LabToken[], index: number, entry: LabEntry | undefined
   const isBeforeName =
     next?.kind === 'name' ||
     (next?.kind === 'code' && (afterNext?.kind === 'name' || isKnownCode(next.text)));
-  const hasValue = entry && selectTokens(entry.tokens, 'number', 'qualitative').length > 0;
-  return /^\d{1,2}$/.test(token.text) && isBeforeName && hasValue !== false;
+  const isOnlyData = entry !== undefined && selectData(entry.tokens).length === 0;
+  return /^\d\d?$/.test(token.text) && isBeforeName && !isOnlyData;
+}
+
+/** Hospital apps label each field beside or below its test: 钾 结果 7.2 参考值 3.5-5.5. */
+function mergeInlineFields(entries: LabEntry[]): void {
+  let item: LabEntry | undefined;
+  for (const entry of entries) {
+    if (entry.name.kind !== 'label') item = entry;
+    if (!item || !INLINE_LABEL.test(entry.name.text)) continue;
+    const distance = entry.name.y - item.name.y;
+    if (distance < item.name.height / 2) item.tokens.push(...entry.tokens);
+    else if (distance < MAX_CONTINUATION_PITCH) item.continuation.push(...entry.tokens);
+  }
 }
 
 /** Removes from each entry the tokens of a further panel whose own name was not read. */
@@ -86,7 +105,7 @@ function attachContinuations(entries: LabEntry[], strayTokens: LabToken[]): LabE
   const labelledLines = entries.filter(
     ({ name, tokens }) =>
       selectData(tokens)[0].kind === 'range' &&
-      ranges.some((range) => getDistance(range, name) < Infinity),
+      ranges.some((range) => computeGap(range, name) < 0 && getDistance(range, name) < Infinity),
   );
   const items = entries.filter((entry) => !labelledLines.includes(entry));
   const references = [

@@ -87,18 +87,34 @@ const LABEL_PATTERN =
 export function tokenizeLabRow(row: TextSpan): LabToken[] {
   return tokenizeRow(row, RULES)
     .filter(({ kind }) => kind !== 'ignored')
-    .map(refineKind);
+    .map(refineKind)
+    .map(disputeMergedRowNumber);
 }
 
 function refineKind(token: LabToken): LabToken {
   const { kind, text, span } = token;
   // A lone 1 can be a value, so it stays a number until its row is known.
-  if (span.length === 1 && span[0].possibleArrow && kind !== 'number' && kind !== 'mark') {
+  if (span.length === 1 && span[0].possibleArrow && kind !== 'number') {
     return { ...token, kind: 'mark', text: span[0].possibleArrow };
   }
   if (kind !== 'name') return token;
   if (text === '个') return { ...token, kind: 'mark' };
   return LABEL_PATTERN.test(text) ? { ...token, kind: 'label' } : token;
+}
+
+/** In a numbered table, a range that touches the next panel's name ends in that name's number. */
+function disputeMergedRowNumber(token: LabToken, index: number, row: LabToken[]): LabToken {
+  const next = row[index + 1];
+  const isBeforeName =
+    next?.kind === 'name' || (next?.kind === 'code' && row[index + 2]?.kind === 'name');
+  const isMerged =
+    token.kind === 'range' &&
+    row[0].kind === 'number' &&
+    isBeforeName &&
+    next.left - token.right < token.height;
+  return isMerged
+    ? { ...token, span: token.span.map((glyph) => ({ ...glyph, isDisputed: true })) }
+    : token;
 }
 
 export function selectTokens(tokens: LabToken[], ...kinds: LabTokenKind[]): LabToken[] {

@@ -1,5 +1,6 @@
 import { computeLabFlag } from '@tildes/domain/lab/labFlag';
 import { computeGap, getText, hasChinese, type TextSpan } from '../layout/textSpan';
+import { findTermByCodeAndName } from '../names/findMisreadTerm';
 import { findTerm, isKnownCode } from '../names/glossaryIndex';
 import { translateName, type Phrase } from '../names/translateName';
 import type { LabRow } from '../photoSchema';
@@ -7,8 +8,9 @@ import { joinWrappedNames } from '../table/joinWrappedNames';
 import { orderByPanel } from '../table/orderByPanel';
 import { assignValues } from './assignValues';
 import { findUncertainRecords, type RangedRecord } from './checkReading';
+import { hasShiftedColumn } from './hasShiftedColumn';
 import { splitEntries } from './labEntries';
-import { normalizeUnit, selectTokens, tokenizeLabRow } from './labTokens';
+import { normalizeUnit, selectTokens, tokenizeLabRow, type LabToken } from './labTokens';
 import { findPatient, selectRange } from './selectRange';
 
 /** Line heights. */
@@ -35,7 +37,9 @@ export function parseLabReport(rows: TextSpan[]): ParsedLabRow[] {
     };
   });
   const records = orderByPanel(selectTests(candidates), ({ value }) => value);
-  const uncertainRecords = findUncertainRecords(records);
+  const uncertainRecords = hasShiftedColumn(records, tokenRows.flat())
+    ? records
+    : findUncertainRecords(records);
   return records.map((record) => createRow(record, uncertainRecords.includes(record)));
 }
 
@@ -63,6 +67,8 @@ function isEvidentTest({ name, value, range, tokens, isInValueColumn }: RangedRe
     range.text !== '',
     selectTokens(tokens, 'unit').length > 0,
   ];
+  // Table rules and the edge of the paper are read as 1.
+  if (value?.text === '1' && range.text === '') return false;
   return value !== undefined && evidence.filter(Boolean).length >= 2;
 }
 
@@ -72,14 +78,21 @@ function createRow(
 ): ParsedLabRow {
   return {
     ...reading,
-    name: translateName(name.span),
-    unit: normalizeUnit(selectTokens(tokens, 'unit')[0]?.text ?? ''),
+    name: translateTestName(name, tokens),
+    unit: normalizeUnit(selectTokens([...tokens, ...continuation], 'unit')[0]?.text ?? ''),
     flag: computeLabFlag({ ...reading, isUncertain }),
     valueKk: translateWords(reading.value),
     rangeKk: translateWords(reading.range),
     isUncertain,
     span: [name, ...tokens, ...continuation].flatMap(({ span }) => span),
   };
+}
+
+function translateTestName(name: LabToken, tokens: LabToken[]): Phrase {
+  const phrase = translateName(name.span);
+  const code = /\(([\w#%/-]+)\)?$/.exec(name.text)?.[1] ?? selectTokens(tokens, 'code')[0]?.text;
+  if (phrase.kk !== null || !code) return phrase;
+  return { ...phrase, kk: findTermByCodeAndName(code, phrase.text)?.kk ?? null };
 }
 
 /** Uses the glossary alone, because a value or range must never pass through the model. */

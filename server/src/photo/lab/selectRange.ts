@@ -1,4 +1,4 @@
-import { computeGap } from '../layout/textSpan';
+import { compareReadingOrder, computeGap } from '../layout/textSpan';
 import type { LabRecord } from './assignValues';
 import { selectTokens, type LabToken } from './labTokens';
 
@@ -43,12 +43,6 @@ export function selectRange(record: LabRecord, patient: Patient): PrintedRange {
       tokens: word ? [word] : [],
     }
   );
-}
-
-function compareReadingOrder(first: LabToken, second: LabToken): number {
-  return Math.abs(first.y - second.y) < first.height / 2
-    ? first.left - second.left
-    : first.y - second.y;
 }
 
 function formatReference({ kind, text }: LabToken): string {

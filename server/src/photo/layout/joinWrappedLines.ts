@@ -1,4 +1,11 @@
-import { computeGap, getExtent, getText, hasChinese, type TextSpan } from './textSpan';
+import {
+  compareReadingOrder,
+  computeGap,
+  getExtent,
+  getText,
+  hasChinese,
+  type TextSpan,
+} from './textSpan';
 
 // Lengths are in heights of the line concerned.
 const MAX_WORD_GAP = 0.8;
@@ -19,7 +26,7 @@ export function joinWrappedLines(spans: TextSpan[]): TextSpan[] {
     continuesLine,
   );
   return chainSpans(
-    lines.sort((first, second) => first[0].y - second[0].y),
+    lines.sort((first, second) => compareReadingOrder(first[0], second[0])),
     continuesParagraph,
   );
 }

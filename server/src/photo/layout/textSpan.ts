@@ -46,6 +46,12 @@ export function computeGap(first: Extent, second: Extent): number {
   return Math.max(first.left, second.left) - Math.min(first.right, second.right);
 }
 
+export function compareReadingOrder(first: Extent, second: Extent): number {
+  return Math.abs(first.y - second.y) < first.height / 2
+    ? first.left - second.left
+    : first.y - second.y;
+}
+
 export function isDisputed(span: TextSpan): boolean {
   return span.some((glyph) => glyph.isDisputed);
 }

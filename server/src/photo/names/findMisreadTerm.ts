@@ -1,7 +1,7 @@
-import { createKey, TERMS, type Term } from './glossaryIndex';
+import { createKey, findTermByCode, TERMS, type Term } from './glossaryIndex';
 import { isDistinguishing, isKnownMisreading, isOftenOmitted } from './similarCharacters';
 
-const MIN_GUESSED_LENGTH = 4;
+const MIN_MATCHING_LENGTH = 3;
 const MIN_TRUNCATED_LENGTH = 7;
 
 /**
@@ -27,20 +27,36 @@ export function findTruncatedTerm(name: string): Term | undefined {
     : getUniqueTerm(terms);
 }
 
+/** Accepts the code printed beside an unknown name only when the name resembles the code's test. */
+export function findTermByCodeAndName(code: string, name: string): Term | undefined {
+  const term = findTermByCode(code);
+  const termCharacters = TERMS.filter(({ kk }) => kk === term?.kk)
+    .map(({ key }) => key)
+    .join('');
+  const characters = [...createKey(name.replace(code, ''))];
+  const foreignCharacters = characters.filter((character) => !termCharacters.includes(character));
+  const isSimilar =
+    foreignCharacters.length <= characters.length / 3 && !foreignCharacters.some(isDistinguishing);
+  return isSimilar ? term : undefined;
+}
+
 function getUniqueTerm(terms: Term[]): Term | undefined {
   return terms.every(({ kk }) => kk === terms[0].kk) ? terms[0] : undefined;
 }
 
 function isSubstitution(printed: string, recognized: string, doubtfulCharacters: string): boolean {
   if (printed.length !== recognized.length) return false;
-  const indexes = [...printed].flatMap((character, index) =>
-    character === recognized[index] ? [] : [index],
-  );
-  if (indexes.length !== 1) return false;
-  const [expected, actual] = [printed[indexes[0]], recognized[indexes[0]]];
-  if (isKnownMisreading(expected, actual)) return true;
+  const differences = Array.from(printed, (expected, index) => [
+    expected,
+    recognized[index],
+  ]).filter(([expected, actual]) => expected !== actual);
+  if (differences.length > printed.length / 2) return false;
+  const guesses = differences.filter(([expected, actual]) => !isKnownMisreading(expected, actual));
+  if (guesses.length === 0) return true;
+  const [[expected, actual]] = guesses;
   return (
-    printed.length >= MIN_GUESSED_LENGTH &&
+    guesses.length === 1 &&
+    printed.length - differences.length >= MIN_MATCHING_LENGTH &&
     doubtfulCharacters.includes(actual) &&
     !isDistinguishing(expected) &&
     !isDistinguishing(actual)

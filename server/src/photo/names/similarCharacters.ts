@@ -34,7 +34,6 @@ const MISREADINGS = [
   '囊襄',
   '甘廿',
   '酚粉',
-  '呋映味',
 ];
 
 /** Spellings that hospitals print interchangeably. The first character stands for the others. */

@@ -6,14 +6,17 @@ const PERSON_LABEL =
 const PERSON_FIELD_PATTERN = new RegExp(`^(${PERSON_LABEL})[:：]?$`);
 /** Labels that are often printed with no colon before their value. */
 const LEADING_LABEL_PATTERN = new RegExp(
-  `(?<=^|\\s)(${PERSON_LABEL}|性别|年龄|科室|[标样]本类型|临床诊断)(?![:：])`,
+  `(?<=^|\\s)(${PERSON_LABEL}|性别|年龄|科室|[标样]本(?:类型|状态)|临床诊断)(?![:：])`,
   'g',
 );
+
+const VALUE_BEFORE_LABEL_PATTERN = /(?<=[:：] ?)(?:[\d.]+|[男女])(?=\p{sc=Han}{2,}[:：])/gu;
 
 /** Splits a line of a form into labels and values, so that numbers and people's names are copied. */
 export function splitFormText(text: string): Phrase[] {
   const fields = text
     .replace(LEADING_LABEL_PATTERN, '$1 ')
+    .replace(VALUE_BEFORE_LABEL_PATTERN, '$& ')
     .split(/(?<![，,、])\s+|(?<=\D[:：])|(?<=[\p{sc=Han})）])(?=[¥￥\d][!-~：]*(?:\s|$))/u)
     .map((field) => field.trim())
     .filter(Boolean);

@@ -27,7 +27,8 @@ const QUALIFIER_PATTERNS = [
 
 /** Translates a printed name with the glossary, and corrects a misread character in `text`. */
 export function translateName(span: TextSpan): Phrase {
-  const text = removeSpacing(getText(span));
+  // The recognizer's alphabet has no γ.
+  const text = removeSpacing(getText(span)).replace(/(?<![A-Za-z])[YyVv](?=-?谷氨|-GT)/, 'γ');
   if (!hasChinese(text)) return { text, kk: findTermByCode(text)?.kk ?? text };
   const doubtfulCharacters = getText(
     span.filter(({ confidence }) => confidence < MIN_CERTAIN_CONFIDENCE),

@@ -19,7 +19,7 @@ export function createPattern(strings: TemplateStringsArray, ...parts: string[])
 
 const LATIN = 'A-Za-zα-ωⅠ-Ⅻ';
 const NAME_PREFIX = String.raw`(?:(?<![\d.])(?:\d{1,2}'?-|24(?=小时|h)|25(?=羟)))?(?:[${LATIN}][${LATIN}\d\-]{0,11})?`;
-const NAME_PART = String.raw`[\h${LATIN}%#]| (?=\h(?!\h))|(?<!\h\h) (?=\h)|[\-/+](?=[\h${LATIN}])|-?\d{1,2}(?=[\h${LATIN}]{2}|[a-z])|\s?\([^()\t█]{1,14}\)|\([\h${LATIN}]+|(?<=[\h${LATIN}])\)`;
+const NAME_PART = String.raw`[\h${LATIN}%#]| (?=\h(?!\h))|(?<!\h\h) (?=\h)|(?<=(?<!\h)\h)\t(?=\h(?!\h))|[\-/+](?=[\h${LATIN}])|-?\d{1,2}(?=[\h${LATIN}]{2}|[a-z])|\s?\([^()\t█]{1,14}\)|\([\h${LATIN}]+|(?<=[\h${LATIN}])\)`;
 const NAME_SUFFIX = String.raw`(?:(?<=[${LATIN}]|抗原|介素)-?\d{1,3}(?:-\d)?(?![\d.]))?`;
 /** A Chinese name with the Latin letters and digits that belong to it: β2-微球蛋白, 维生素B12. */
 export const NAME_SOURCE = String.raw`${NAME_PREFIX}\h(?:${NAME_PART})*${NAME_SUFFIX}`;
@@ -30,6 +30,7 @@ export const DATE_PATTERN = createPattern`(?:20\d\d ?[\-/.年] ?\d\d? ?[\-/.月]
 const DIGIT_REPAIRS: [RegExp, string][] = [
   [/[‐-―−_]|(?<=\d ?)一(?= ?\d)|(?<!\S)一(?!\S)/g, '-'],
   [/(?<=\d)[,。·、](?= ?\d{1,2}(?!\d))|(?<=(?<![\d.])0),(?=\d)/g, '.'],
+  [/(?<=\d):(?=\d+ ?[-~])|(?<=\.\d+ ?[-~]+ ?\d+):(?=\d)/g, '.'],
   [/(?<![A-Za-z/])[LlI](?=\. ?\d)|(?<=\d\.?)[lI](?=[\d\s]|$)/g, '1'],
   [/(?<![A-Za-z])[Oo](?=[.~-]+\d)|(?<=\d\.?)[Oo](?![A-NP-Za-np-z])/g, '0'],
 ];
