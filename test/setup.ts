@@ -24,12 +24,6 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
 
-// Gestures need the native UI thread. The swipe is tested in Chromium.
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () => jest.requireActual('react-native').View,
-);
-
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {

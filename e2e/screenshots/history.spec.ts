@@ -35,18 +35,12 @@ test('History without entries', async ({ app, page }) => {
 
 test('History with entries', async ({ app, page }) => {
   await app.openRoute('/history', { storage: createHistoryStorage(app) });
-  await page.getByText(SAMPLES.question.zh).hover();
+  await page.getByText(SAMPLES.question.zh).waitFor();
   await app.captureScreen('history');
 
-  const { y } = (await page.getByText(SAMPLES.question.zh).boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(app.language === 'kk-Arab' ? 340 : 20, y + 10, { steps: 10 });
-  await page.mouse.up();
+  await app.swipeRow(page.getByText(SAMPLES.question.zh));
   await app.captureScreen('history-swipe');
-  await page
-    .getByRole('button', { name: app.t('common.delete'), exact: true })
-    .nth(1)
-    .click();
+  await app.pressControl('common.delete');
   await app.captureScreen('history-undo');
   await app.pressControl('common.undo');
 

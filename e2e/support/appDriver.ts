@@ -74,6 +74,22 @@ export class AppDriver {
     await this.getControl(this.t(key, values)).click();
   }
 
+  /** Drags a list row toward its leading edge with a finger, which Playwright has no call for. */
+  async swipeRow(row: Locator) {
+    await row.waitFor();
+    const { y } = (await row.boundingBox())!;
+    const stepX = this.language === 'kk-Arab' ? 20 : -20;
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step < 8; step++) {
+      const touchPoints = [{ x: 180 + step * stepX, y: y + 8 }];
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
   /** Answers a server path with this JSON, or with what the function returns for the request. */
   async stubEndpoint(path: string, body: object | ((request: Request) => unknown), status = 200) {
     await this.page.route(`**${path}`, async (route, request) => {

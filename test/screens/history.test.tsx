@@ -104,8 +104,9 @@ test('a reopened entry can be edited on Translate', async () => {
 });
 
 test('a failed read can be retried', async () => {
+  await renderWithProviders();
   jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('I/O error'));
-  await renderWithProviders({ url: '/history' });
+  await pressControl('History');
   await pressControl('Try again');
   expect(screen.getByText('No translations yet.')).toBeOnTheScreen();
 });

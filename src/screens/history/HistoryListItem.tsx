@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -29,17 +28,13 @@ export const HistoryListItem = memo(function HistoryListItem({
 }: HistoryRow): ReactNode {
   const { t } = useI18n();
   const { files } = useServices();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const isSwipedOpen = useRef(false);
-  // The list recycles items, and an open delete button must not carry over to another entry.
-  useEffect(() => {
-    if (isSwipedOpen.current) swipeable.current?.reset();
-    isSwipedOpen.current = false;
-  }, [entry.id]);
+  // The list recycles items, so the state names its entry and cannot carry over to another.
+  const [swipedEntryId, setSwipedEntryId] = useState<string | null>(null);
+  const isSwiped = swipedEntryId === entry.id;
 
   function openEntry(): void {
-    if (isSwipedOpen.current) swipeable.current?.close();
-    else router.navigate(entry.mode === 'photo' ? `/photos/${entry.id}` : `/history/${entry.id}`);
+    if (isSwiped) return setSwipedEntryId(null);
+    router.navigate(entry.mode === 'photo' ? `/photos/${entry.id}` : `/history/${entry.id}`);
   }
 
   async function deleteEntry(): Promise<void> {
@@ -60,11 +55,9 @@ export const HistoryListItem = memo(function HistoryListItem({
       )}
       <CardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <SwipeToDelete
-          ref={swipeable}
+          isOpen={isSwiped}
+          onOpenChange={(isOpen) => setSwipedEntryId(isOpen ? entry.id : null)}
           onDelete={deleteEntry}
-          onOpenChange={(isOpen) => {
-            isSwipedOpen.current = isOpen;
-          }}
         >
           <Touchable
             accessibilityHint={t(`history.mode-${entry.mode}`)}
