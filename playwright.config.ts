@@ -58,6 +58,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', workers: 1 },
+    { name: 'benchmark', testDir: 'e2e/benchmark', use: { isServerStubbed: true } },
     ...SCREENSHOT_VARIANTS.map(({ name, viewport, settings }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
