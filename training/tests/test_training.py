@@ -13,7 +13,7 @@ from tuning.train import compute_learning_rate, load_or_create_checkpoint
 from tuning.workers import WorkerPool
 
 
-@pytest.mark.parametrize(("elapsed_share", "expected"), [(0, 2), (0.7, 1), (1, 0), (1.1, 0)])
+@pytest.mark.parametrize(("elapsed_share", "expected"), [(0, 2), (0.8, 1), (1, 0), (1.1, 0)])
 def test_learning_rate_follows_the_time_budget(elapsed_share, expected):
     assert compute_learning_rate(2, elapsed_share) == pytest.approx(expected)
 

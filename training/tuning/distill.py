@@ -9,15 +9,15 @@ from pathlib import Path
 import torch
 
 from tuning.data import Direction, read_rows
-from tuning.model import BaseModel, load_base_model
+from tuning.model import BaseModel, load_base_model, quantize_model
 from tuning.network import Network
 from tuning.paths import add_input_options
 from tuning.search import Translation, translate_texts
 from tuning.tokenizer import normalize_text
 
 COLUMNS = ("kk", "en", "ru", "zh", "zh-kk", "en-kk")
-BATCH_SIZE = 96
-SORT_WINDOW_SIZE = 3 * BATCH_SIZE
+BATCH_SIZE = 48
+SORT_WINDOW_SIZE = 6 * BATCH_SIZE
 # Shorter sentences are mostly proverbs, which the base model mistranslates.
 SENTENCE_LENGTHS = range(45, 200)
 MIN_MEAN_LOG_PROBABILITY = -0.65
@@ -85,7 +85,8 @@ def main() -> None:
     options = parser.parse_args()
     torch.set_num_threads(1)
     sentences = select_sentences(options.text_path, options.sentence_count)
-    append_rows(load_base_model(options.model_directory), sentences, options.general_path)
+    model = quantize_model(load_base_model(options.model_directory))
+    append_rows(model, sentences, options.general_path)
 
 
 if __name__ == "__main__":

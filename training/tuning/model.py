@@ -48,5 +48,8 @@ def quantize_model(model: BaseModel) -> BaseModel:
             for name, tensor in language_model.tensors.items()
             if name.startswith(("enc_layers.", "dec_layers.")) and len(tensor) > 1
         }
-        quantized[language] = replace(language_model, quantized_matrices=matrices)
+        # Meta tensors keep the shapes and release the float32 values.
+        shapes = {name: language_model.tensors[name].to("meta") for name in matrices}
+        tensors = language_model.tensors | shapes
+        quantized[language] = replace(language_model, tensors=tensors, quantized_matrices=matrices)
     return quantized

@@ -12,7 +12,7 @@ from tuning.model import LANGUAGES
 from tuning.overlap import OverlapIndex
 
 DIRECTION_WEIGHTS = {"zh-kk": 40, "kk-zh": 36, "ru-kk": 6, "kk-ru": 6, "en-kk": 6, "kk-en": 6}
-PAIRS_PER_BATCH = {"corpus": 16, "glossary": 3, "words": 1, "general": 3}
+PAIRS_PER_BATCH = {"corpus": 16, "glossary": 3, "words": 1, "general": 4}
 # A pair's sampling weight is (1 + times seen) to this power, so added rows catch up.
 SEEN_COUNT_EXPONENT = -4.0
 INFORMAL_TYPING_PROBABILITY = 0.15

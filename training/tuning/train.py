@@ -30,7 +30,7 @@ from tuning.workers import StepResult, WorkerPool
 
 SNAPSHOT_NAME = "translation.safetensors"
 CHECKPOINT_INTERVAL_SECONDS = 180
-DECAY_SHARE = 0.6
+DECAY_SHARE = 0.4
 
 logger = logging.getLogger(__name__)
 
@@ -148,7 +148,7 @@ def main() -> None:
     add_input_options(parser)
     add_run_option(parser)
     parser.add_argument("--budget-minutes", type=float, default=240)
-    parser.add_argument("--peak-learning-rate", type=float, default=0.0013)
+    parser.add_argument("--peak-learning-rate", type=float, default=0.001)
     parser.add_argument("--worker-count", type=int, default=4)
     options = Options(**vars(parser.parse_args()))
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s", datefmt="%X")

@@ -4,6 +4,7 @@ Threads that split one matrix product wait for the slowest of them, so their thr
 when other programs compete for the cores. Independent processes do not wait for each other.
 """
 
+import itertools
 import multiprocessing
 import queue
 import signal
@@ -14,12 +15,14 @@ import torch
 from torch import Tensor
 
 from tuning.adapter import Adapter, get_stack_names
+from tuning.data import Pair
 from tuning.model import BaseModel
 from tuning.network import Network
 from tuning.optimizer import StackOptimizer
 from tuning.sampler import Batch
 
 LABEL_SMOOTHING = 0.05
+MICRO_BATCH_SIZE = 9
 POLL_SECONDS = 5
 # Forked workers share the frozen weights without copying them.
 CONTEXT = multiprocessing.get_context("fork")
@@ -30,6 +33,26 @@ class StepResult:
     batch: Batch
     loss: float
     cpu_seconds: float
+
+
+def compute_gradients(
+    network: Network, pairs: list[Pair], parameters: list[Tensor]
+) -> tuple[float, list[Tensor]]:
+    """Return the mean loss and its gradients. Sorted micro-batches limit memory and padding."""
+    token_counts = {
+        pair: len(network.target_tokenizer.encode_text(pair.target)) + 1 for pair in pairs
+    }
+    total_token_count = sum(token_counts[pair] for pair in pairs)
+    mean_loss = 0.0
+    totals = [torch.zeros_like(parameter) for parameter in parameters]
+    sorted_pairs = sorted(pairs, key=lambda pair: token_counts[pair])
+    for micro_batch in itertools.batched(sorted_pairs, MICRO_BATCH_SIZE):
+        weight = sum(token_counts[pair] for pair in micro_batch) / total_token_count
+        loss = weight * network.compute_loss(list(micro_batch), LABEL_SMOOTHING)
+        mean_loss += loss.item()
+        for total, gradient in zip(totals, torch.autograd.grad(loss, parameters), strict=True):
+            total.add_(gradient)
+    return mean_loss, totals
 
 
 class WorkerPool:
@@ -90,11 +113,9 @@ class WorkerPool:
             parameters = encoder_parameters + decoder.refresh_local_parameters()
         for parameter in parameters:
             parameter.requires_grad_()
-        loss = Network(self._model, batch.direction, self._adapter).compute_loss(
-            batch.pairs, LABEL_SMOOTHING
-        )
-        gradients = list(torch.autograd.grad(loss, parameters))
+        network = Network(self._model, batch.direction, self._adapter)
+        loss, gradients = compute_gradients(network, batch.pairs, parameters)
         with self._lock:
             encoder.apply_gradients(gradients[: len(encoder_parameters)], learning_rate)
             decoder.apply_gradients(gradients[len(encoder_parameters) :], learning_rate)
-        return StepResult(batch, loss.item(), time.process_time() - start_time)
+        return StepResult(batch, loss, time.process_time() - start_time)
