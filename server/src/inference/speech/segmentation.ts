@@ -1,6 +1,6 @@
 // All indices and lengths count voice activity windows of 32 ms.
 
-const SPEECH_START_PROBABILITY = 0.5;
+export const SPEECH_START_PROBABILITY = 0.5;
 const SPEECH_CONTINUE_PROBABILITY = 0.35;
 /** 3 s. */
 const MIN_DIVIDING_GAP = 94;

@@ -9,7 +9,15 @@ import { findSegments } from './segmentation';
 import { loadSpeechModels } from './speechModel';
 import type { SpeechEngineOptions } from './speechModel';
 import type { SpeechRecognizer } from './speechRecognizer';
+import { isTone } from './toneDetection';
 import { loadVoiceActivityDetector } from './voiceActivityDetector';
+
+function extractSegments(samples: Float32Array, probabilities: Float32Array): Float32Array[] {
+  return findSegments(probabilities).flatMap(({ start, end }) => {
+    const segment = samples.subarray(start * WINDOW_LENGTH, end * WINDOW_LENGTH);
+    return isTone(segment, probabilities.subarray(start, end)) ? [] : [segment];
+  });
+}
 
 /** Loads all speech models. Recognition blocks the event loop, so call this in a worker process. */
 export async function loadSpeechEngine(
@@ -30,10 +38,7 @@ export async function loadSpeechEngine(
   return {
     async recognizeSpeech({ samples, language, deadline }): Promise<string> {
       const probabilities = await detectVoiceActivity(amplifyQuietAudio(samples));
-      const segments = findSegments(probabilities).map(({ start, end }) =>
-        samples.subarray(start * WINDOW_LENGTH, end * WINDOW_LENGTH),
-      );
-      return recognizers[language](segments, deadline);
+      return recognizers[language](extractSegments(samples, probabilities), deadline);
     },
   };
 }
