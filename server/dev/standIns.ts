@@ -28,7 +28,7 @@ const recognizer: SpeechRecognizer = {
 async function reverseSentences({ sentences }: TranslationTask): Promise<Hypothesis[][]> {
   return sentences.map(({ text }) => {
     if (text === 'FAIL') throw new Error('The stand-in translator fails on the text "FAIL".');
-    return [{ text: Array.from(text).reverse().join(''), isFinished: true, meanLogProbability: 0 }];
+    return [{ text: Array.from(text).reverse().join(''), isFinished: true }];
   });
 }
 

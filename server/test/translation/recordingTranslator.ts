@@ -13,7 +13,6 @@ export function createRecordingTranslator(proposeTexts: ProposeTexts) {
         proposeTexts(sentence.text, task).map((text) => ({
           text,
           isFinished: true,
-          meanLogProbability: -0.1,
         })),
       );
     },

@@ -5,7 +5,7 @@ import type { Engines } from '../../src/engines';
 import { startTestServer, TRANSLATE_BODY } from '../support/startTestServer';
 
 const chineseEngine: Engines['translation'] = createStandInEngine(async ({ sentences }) =>
-  sentences.map(() => [{ text: '医院', isFinished: true, meanLogProbability: 0 }]),
+  sentences.map(() => [{ text: '医院', isFinished: true }]),
 );
 
 it.each([

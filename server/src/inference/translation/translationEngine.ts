@@ -30,22 +30,20 @@ function prepareSentence(
     restorePlaceholders(targetTokenizer.decodeIds(ids), masked.placeholderValues);
   if (!constraints) return { sourceIds, decodeIds, search: createBeamSearch(beamWidth) };
 
-  const encodeStem = (stem: string): number[] =>
-    target === 'zh' ? targetTokenizer.encodeFragment(stem) : targetTokenizer.encodeText(stem);
+  const encodeStem = (stem: string): number[] => targetTokenizer.encodeFragment(stem);
   const search = createConstrainedSearch({
     beamWidth,
     decodeIds,
-    stems: constraints.requiredStems.map((stem) => createStemConstraint(stem, encodeStem)),
+    stems: constraints.requiredStems.map((stems) => createStemConstraint(stems, encodeStem)),
     bannedStrings: constraints.bannedStrings,
   });
   return { sourceIds, decodeIds, search };
 }
 
 function listHypotheses({ search, decodeIds }: PreparedSentence): Hypothesis[] {
-  return search.getRankedSequences().map(({ ids, isFinished, logProbability }) => ({
+  return search.getRankedSequences().map(({ ids, isFinished }) => ({
     text: decodeIds(ids).trim(),
     isFinished,
-    meanLogProbability: logProbability / (ids.length + 1),
   }));
 }
 

@@ -1,8 +1,11 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
 
 export interface SearchConstraints {
-  /** Target-language strings that the output should contain; the model adds their suffixes. */
-  requiredStems: string[];
+  /**
+   * The output should contain one stem of each list, and the model adds its suffixes.
+   * A stem that must start a word has a leading space.
+   */
+  requiredStems: string[][];
   /** Lower-case strings that the output must not contain. */
   bannedStrings: string[];
 }
@@ -30,7 +33,6 @@ export interface Hypothesis {
   text: string;
   /** False when the search reached its step limit before the end token. */
   isFinished: boolean;
-  meanLogProbability: number;
 }
 
 export interface Translator {

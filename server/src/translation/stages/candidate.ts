@@ -1,3 +1,4 @@
+import { capitalizeWord } from '@tildes/domain/script/convertScript';
 import type { Hypothesis } from '../../inference/translation/translator';
 import { findFaults, isMinorFault } from '../checks/findFaults';
 import { createSentence } from '../checks/sentence';
@@ -14,6 +15,11 @@ export function createFallback(sourceText: string): Candidate {
   return { text: sourceText, majorFaultCount: Number.MAX_SAFE_INTEGER, minorFaultCount: 0 };
 }
 
+/** The model may start a sentence with a glossary term in lower case. pH keeps its case. */
+function capitalizeSentence(text: string): string {
+  return /^\p{Ll}{2}.*[.?!]$/u.test(text) ? capitalizeWord(text) : text;
+}
+
 export function checkHypothesis(
   sourceText: string,
   hypothesis: Hypothesis,
@@ -26,7 +32,11 @@ export function checkHypothesis(
     createSentence(text, direction.target),
   );
   const minorFaultCount = faults.filter(isMinorFault).length;
-  return { text, majorFaultCount: faults.length - minorFaultCount, minorFaultCount };
+  return {
+    text: capitalizeSentence(text),
+    majorFaultCount: faults.length - minorFaultCount,
+    minorFaultCount,
+  };
 }
 
 export function isFaultless({ majorFaultCount, minorFaultCount }: Candidate): boolean {

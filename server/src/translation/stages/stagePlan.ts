@@ -15,7 +15,7 @@ const TUNED: Stage = { ...BASE, adapterScale: 1 };
 const CONSTRAINED: Stage = { ...TUNED, beamWidth: 8, isConstrained: true };
 
 /** The adapter was trained on short spoken sentences, and the base model is better on long ones. */
-const MAX_CONVERSATIONAL_TOKENS = 24;
+const MAX_CONVERSATIONAL_TOKENS = 18;
 
 /** Returns the stages to try for a sentence, in order. */
 export function planStages(tokenCount: number, { source, target }: Direction): Stage[] {
@@ -23,6 +23,6 @@ export function planStages(tokenCount: number, { source, target }: Direction): S
   if (!languages.includes('kk')) return [BASE, CONSTRAINED];
   const untuned = languages.includes('zh') ? PIVOT : BASE;
   return tokenCount <= MAX_CONVERSATIONAL_TOKENS
-    ? [TUNED, untuned, CONSTRAINED]
+    ? [TUNED, CONSTRAINED]
     : [untuned, TUNED, CONSTRAINED];
 }

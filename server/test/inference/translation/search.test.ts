@@ -9,14 +9,14 @@ import {
 import { createStemConstraint } from '../../../src/inference/translation/search/stemConstraint';
 
 /** One character is one token; ^ is the start id and $ the end id. */
-const ALPHABET = '_^$abcxyX';
+const ALPHABET = '_^$甲乙丙丁戊';
 const BIGRAM_PROBABILITIES: Record<string, Record<string, number>> = {
-  '^': { a: 0.6, b: 0.4 },
-  a: { c: 0.5, $: 0.3, x: 0.01 },
-  b: { $: 0.95 },
-  c: { $: 0.9 },
-  x: { y: 0.01, $: 0.9 },
-  y: { $: 0.9 },
+  '^': { 甲: 0.6, 乙: 0.4 },
+  甲: { 丙: 0.5, $: 0.3, 丁: 0.01 },
+  乙: { $: 0.95 },
+  丙: { $: 0.9 },
+  丁: { 戊: 0.01, $: 0.9 },
+  戊: { $: 0.9 },
 };
 
 const encodeText = (text: string) => Array.from(text, (character) => ALPHABET.indexOf(character));
@@ -33,7 +33,7 @@ function runSearch(search: SentenceSearch) {
   return search.getRankedSequences().map(({ ids }) => decodeIds(ids));
 }
 
-function runConstrainedSearch(requiredStems: string[], bannedStrings: string[]) {
+function runConstrainedSearch(requiredStems: string[][], bannedStrings: string[]) {
   const stems = requiredStems.map((stem) => createStemConstraint(stem, encodeText));
   return runSearch(createConstrainedSearch({ beamWidth: 3, stems, bannedStrings, decodeIds }));
 }
@@ -56,23 +56,27 @@ describe('selectTopIds', () => {
 
 describe('createBeamSearch', () => {
   it('follows the most probable token at width 1', () => {
-    expect(runSearch(createBeamSearch(1))).toEqual(['ac']);
+    expect(runSearch(createBeamSearch(1))).toEqual(['甲丙']);
   });
 
   it('finds a more probable sequence at width 2', () => {
-    expect(runSearch(createBeamSearch(2))).toEqual(['b', 'ac']);
+    expect(runSearch(createBeamSearch(2))).toEqual(['乙', '甲丙']);
   });
 });
 
 describe('createConstrainedSearch', () => {
   it('generates an improbable stem at its most probable position', () => {
-    expect(runConstrainedSearch(['xy'], [])[0]).toBe('axy');
+    expect(runConstrainedSearch([['丁戊']], [])[0]).toBe('甲丁戊');
+  });
+
+  it('satisfies a constraint with its most probable synonym', () => {
+    expect(runConstrainedSearch([['丁戊', '丙']], [])[0]).toBe('甲丙');
   });
 
   it('returns no sequence with a banned string', () => {
-    const texts = runConstrainedSearch([], ['b']);
-    expect(texts[0]).toBe('ac');
-    expect(texts.join()).not.toContain('b');
+    const texts = runConstrainedSearch([], ['乙']);
+    expect(texts[0]).toBe('甲丙');
+    expect(texts.join()).not.toContain('乙');
   });
 
   it('returns an empty sequence when every continuation is banned', () => {

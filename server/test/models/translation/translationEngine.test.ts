@@ -38,7 +38,7 @@ describeWithFiles('translation engine', REQUIRED_PATHS, () => {
   });
 
   it('generates a required stem and avoids a banned string', async () => {
-    const constraints = { requiredStems: ['юан'], bannedStrings: ['теңге'] };
+    const constraints = { requiredStems: [[' 50 юань']], bannedStrings: ['теңге'] };
     expect(await translateBest([{ text: '这个50元。', constraints }])).toEqual([
       expect.stringMatching(/50 юан/),
     ]);

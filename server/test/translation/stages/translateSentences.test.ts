@@ -41,7 +41,7 @@ describe('translateSentences', () => {
     });
     expect(results.map(({ text }) => text)).toEqual(['Жақсы.', 'Бұл 50 юань.']);
     expect(tasks.at(-1)?.sentences).toMatchObject([
-      { text: PRICE, constraints: { requiredStems: ['50 юань'] } },
+      { text: PRICE, constraints: { requiredStems: [[' 50 юань']] } },
     ]);
   });
 

@@ -5,7 +5,12 @@ import {
   type SentenceSearch,
   type TokenSequence,
 } from './sentenceSearch';
-import { computePartialProgress, proposeStemIds, type StemConstraint } from './stemConstraint';
+import {
+  computePartialProgress,
+  isSatisfied,
+  proposeStemIds,
+  type StemConstraint,
+} from './stemConstraint';
 
 export interface ConstrainedSearchOptions {
   beamWidth: number;
@@ -18,32 +23,44 @@ interface Candidate {
   sequence: TokenSequence;
   missingStems: StemConstraint[];
   isBanned: boolean;
-  /** The count of generated stems, plus the share of each one that has been begun. */
-  progress: number;
+  /** Twice the count of generated stems, plus 1 while the sequence is inside another stem. */
+  progressLevel: number;
   objective: number;
 }
 
 /** The log-probability that the search gives up to generate one stem. */
-const STEM_REWARD = 25;
+const STEM_REWARD = 32;
 
 function compareObjectives(first: Candidate, second: Candidate): number {
   return second.objective - first.objective;
 }
 
 function scoreSequence(sequence: TokenSequence, options: ConstrainedSearchOptions): Candidate {
-  const text = options.decodeIds(sequence.ids).toLowerCase();
-  const missingStems = options.stems.filter((stem) => !text.includes(stem.lowerCaseText));
-  const progress = missingStems.reduce(
-    (sum, stem) => sum + computePartialProgress(sequence, stem),
-    options.stems.length - missingStems.length,
-  );
+  const text = ` ${options.decodeIds(sequence.ids).toLowerCase()}`;
+  const missingStems = options.stems.filter((stem) => !isSatisfied(stem, text));
+  const satisfiedCount = options.stems.length - missingStems.length;
+  const partialShares = missingStems.map((stem) => computePartialProgress(sequence, stem));
+  const progress = satisfiedCount + Math.max(0, ...partialShares);
   return {
     sequence,
     missingStems,
     isBanned: options.bannedStrings.some((banned) => text.includes(banned)),
-    progress,
+    progressLevel: 2 * satisfiedCount + Number(progress > satisfiedCount),
     objective: sequence.logProbability + STEM_REWARD * progress,
   };
+}
+
+/** A stem may not cut off a word that `nextId` would continue, nor trail a finished sentence. */
+function isStemPosition(
+  { ids }: TokenSequence,
+  nextId: number,
+  { decodeIds }: ConstrainedSearchOptions,
+): boolean {
+  const text = decodeIds(ids);
+  if (/[.?!。？！]$/.test(text)) return false;
+  return (
+    !/\p{Cased}$/u.test(text) || !/^\p{Cased}/u.test(decodeIds([...ids, nextId]).slice(text.length))
+  );
 }
 
 /**
@@ -55,8 +72,8 @@ function allocateBeam(candidates: Candidate[], beamWidth: number): Candidate[] {
   return candidates
     .toSorted(compareObjectives)
     .map((candidate) => {
-      const rank = countsByProgress.get(candidate.progress) ?? 0;
-      countsByProgress.set(candidate.progress, rank + 1);
+      const rank = countsByProgress.get(candidate.progressLevel) ?? 0;
+      countsByProgress.set(candidate.progressLevel, rank + 1);
       return { candidate, rank };
     })
     .sort((first, second) => first.rank - second.rank)
@@ -72,9 +89,11 @@ export function createConstrainedSearch(options: ConstrainedSearchOptions): Sent
 
   function expandCandidates(distributions: Float32Array[]): Candidate[] {
     return active.flatMap(({ sequence, missingStems }, index) => {
+      const topIds = selectTopIds(distributions[index], beamWidth);
+      const canStartStem = topIds.slice(0, 2).some((id) => isStemPosition(sequence, id, options));
       const nextIds = new Set([
-        ...selectTopIds(distributions[index], beamWidth),
-        ...missingStems.flatMap((stem) => proposeStemIds(sequence, stem)),
+        ...topIds,
+        ...missingStems.flatMap((stem) => proposeStemIds(sequence, stem, canStartStem)),
       ]);
       return Array.from(nextIds, (id) =>
         scoreSequence(extendSequence(sequence, index, id, distributions[index]), options),
