@@ -8,6 +8,7 @@ const STROKE_CHARACTER = /[1lIitTfJL!|个十√]/;
 /** An arrow or a table rule is at least this much taller than the digits beside it. */
 const MIN_HEIGHT_RATIO = 1.16;
 const MAX_STROKE_ASPECT_RATIO = 0.62;
+const MIN_LONE_GLYPH_CONFIDENCE = 0.9;
 const MIN_DASH_ASPECT_RATIO = 1.7;
 const MIN_RULE_HEIGHT_FRACTION = 0.95;
 // These lengths are in digit heights.
@@ -79,7 +80,9 @@ function correctLoneGlyph(glyphs: Glyph[], blob: Blob): Glyph[] {
   if (blob.width >= MIN_DASH_ASPECT_RATIO * blob.height) return [{ ...shapeGlyph, character: '-' }];
   if (!isStroke(blob) || !blob.arrow) return glyphs;
   return glyphs.map((glyph) =>
-    STROKE_CHARACTER.test(glyph.character) ? { ...glyph, possibleArrow: blob.arrow } : glyph,
+    STROKE_CHARACTER.test(glyph.character) || glyph.confidence < MIN_LONE_GLYPH_CONFIDENCE
+      ? { ...glyph, possibleArrow: blob.arrow }
+      : glyph,
   );
 }
 

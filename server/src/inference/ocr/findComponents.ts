@@ -1,6 +1,6 @@
 import type { Point } from './region';
 
-const MIN_PIXEL_COUNT = 8;
+const MIN_PIXEL_COUNT = 5;
 
 /** Returns the 4-connected components of a row-major mask, without specks, and clears the mask. */
 export function findComponents(

@@ -4,10 +4,10 @@ import { createMask, findComponents } from './findComponents';
 import { enclosePoints, getRegionOffset, type Region } from './region';
 import { computeMedian, findMinimum } from './statistics';
 
-const INK_LEVEL = 175;
+const INK_LEVEL = 190;
 const MAX_MARK_COUNT = 100;
 // Lengths are in line heights.
-const MIN_MARK_SIZE = 0.18;
+const MIN_MARK_SIZE = 0.14;
 const MAX_ROW_DISTANCE = 20;
 const MAX_ROW_OFFSET = 0.35;
 const CLEARANCE = 0.2;

@@ -1,4 +1,5 @@
 import { decodeImage, type Bitmap } from './decodeImage';
+import { findTableCells } from './findTableCells';
 import { flattenLighting } from './flattenLighting';
 import { separateInkLayers } from './inkLayers';
 import type { OcrPage, OcrTask, TextBox } from './ocrPage';
@@ -6,7 +7,6 @@ import { findPageAngle, readSceneRegions } from './orientation';
 import { readTableCells } from './readTableCells';
 import { enclosePoints, getCorners, getImageRegion, type Region } from './region';
 import { computeMean } from './statistics';
-import { findTableCells } from './tableCells';
 import { loadTextDetector, type TextDetector } from './textDetector';
 import { loadTextRecognizer, type TextRecognizer } from './textRecognizer';
 

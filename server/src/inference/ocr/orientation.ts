@@ -1,7 +1,7 @@
 import type { Bitmap } from './decodeImage';
 import type { Glyph, TextBox } from './ocrPage';
 import { turnRegion, type Region } from './region';
-import { computeMedian, computeSum } from './statistics';
+import { computeMedian, computeSum, findMinimum } from './statistics';
 import { cropLine, type TextRecognizer } from './textRecognizer';
 
 const SAMPLE_LINE_COUNT = 8;

@@ -5,7 +5,7 @@ import { getGlyphBoundary, type Glyph, type TextBox } from './ocrPage';
 import { scoreReading } from './orientation';
 import { sliceRegion } from './region';
 import { findMinimum } from './statistics';
-import type { TableCell } from './tableCells';
+import type { TableCell } from './tableCell';
 import { cropLine, type LineRequest, type TextRecognizer } from './textRecognizer';
 
 /** The second crop has another scale and aspect ratio, so the model's frames fall differently. */

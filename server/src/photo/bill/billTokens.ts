@@ -2,6 +2,7 @@ import type { TextSpan } from '../layout/textSpan';
 import {
   createPattern,
   DATE_PATTERN,
+  ELEMENT_NAMES,
   NAME_SOURCE,
   tokenizeRow,
   type Token,
@@ -62,7 +63,6 @@ const PAYMENT_PATTERN =
   /统筹|医保|基金|[账帐]户|个[人账帐]|自[付负费理]|现金|支付|[预补][缴交收]|退[费款还]|[应实]退|实[收付缴]|找[零补]|余额|[起封][付顶]|报销|救助|补[助充偿贴]|减免|优惠|误差|舍入|微信|银[行联]|刷卡|大[病额]|公务员|保险|累计|范围|小计|押金|欠费|记[账帐]|结[算余]|负担|超限/;
 const FORM_PATTERN =
   /姓名|性别|年龄|[^挂家通\d]号$|[号代编验]码|日期|(?<![酶原血])时间|天数|科[室别]|病[区房]$|医[生师院]$|[收交]款|收费员|复核|操作员|电话|地址|类[型别]|票据|发票|收据|清单|窗口|印制|^项目|名称|规格|数量|单[价位]|金额|备注|等级$|信息|比例/;
-const SINGLE_CHARACTER_ITEMS = '钾钠氯钙镁磷铁锌氧';
 
 export function tokenizeBillRow(row: TextSpan): BillToken[] {
   return tokenizeRow(row, RULES)
@@ -80,7 +80,7 @@ function classifyWord(word: string): BillTokenKind {
 
 /** True for a stray character of a stamp or of the vertical text in the margin. */
 export function isStrayCharacter({ kind, text }: BillToken): boolean {
-  return kind === 'name' && text.length === 1 && !SINGLE_CHARACTER_ITEMS.includes(text);
+  return kind === 'name' && text.length === 1 && !ELEMENT_NAMES.includes(text);
 }
 
 /** True for the charge categories of the national receipt forms, which can be subtotals. */

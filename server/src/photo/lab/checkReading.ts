@@ -1,45 +1,22 @@
-import { computeLabFlag, type LabFlag, type LabReading } from '@tildes/domain/lab/labFlag';
+import { computeLabFlag, type LabReading } from '@tildes/domain/lab/labFlag';
 import { parseLabValue, parseReferenceRange } from '@tildes/domain/lab/referenceRange';
 import { computeGap, isDisputed } from '../layout/textSpan';
-import type { LabRecord } from './assignValues';
 import { selectTokens, type LabToken } from './labTokens';
-import type { PrintedRange } from './selectRange';
+import { findMarkConflicts, getPrintedFlag } from './printedMarks';
+import type { RangedRecord } from './selectRange';
 
 // Lengths are in line heights.
 const MAX_ROW_OFFSET = 0.5;
 const MIN_NUMBER_GAP = 0.6;
-const MIN_MARKED_ROW_COUNT = 3;
-const MIN_MARKED_FRACTION = 0.8;
 /** A number this many times its neighbour has probably lost its decimal point. */
 const SUSPICIOUS_VALUE_RATIO = 4;
 const SUSPICIOUS_LIMIT_RATIO = 10;
 
-export interface RangedRecord extends LabRecord {
-  range: PrintedRange;
-  reading: LabReading;
-}
-
 /** Returns the records whose value or range may be misread, and which must therefore get no flag. */
 export function findUncertainRecords(records: RangedRecord[]): RangedRecord[] {
-  const abnormalRecords = records.filter(
-    ({ reading }) => (computeLabFlag(reading) ?? 'normal') !== 'normal',
-  );
-  const unmarkedRecords = abnormalRecords.filter((record) => !hasMarkLikeToken(record));
-  const markedCount = abnormalRecords.length - unmarkedRecords.length;
-  const isMarkExpected =
-    markedCount >= Math.max(MIN_MARKED_ROW_COUNT, MIN_MARKED_FRACTION * abnormalRecords.length);
-  // When most marks contradict their rows, the columns were joined one row apart.
-  const contradictionCount = records.filter(contradictsMark).length;
-  if (
-    contradictionCount >= Math.max(MIN_MARKED_ROW_COUNT, records.filter(getPrintedFlag).length / 2)
-  )
-    return records;
+  const conflictingRecords = findMarkConflicts(records);
   return records.filter(
-    (record) =>
-      isIllegible(record) ||
-      contradictsMark(record) ||
-      isAmbiguous(record) ||
-      (isMarkExpected && unmarkedRecords.includes(record)),
+    (record) => conflictingRecords.includes(record) || isIllegible(record) || isAmbiguous(record),
   );
 }
 
@@ -52,16 +29,15 @@ function isIllegible({
   isInValueColumn,
 }: RangedRecord): boolean {
   if (!value || !isInValueColumn) return true;
-  if (
-    [value, ...range.tokens].some(
-      ({ span, text }) => isDisputed(span) || /(?<![\d.])0\d/.test(text),
-    )
-  )
+  const readTokens = [value, ...range.tokens];
+  if (readTokens.some(({ span, text }) => isDisputed(span) || /(?<![\d.])0\d/.test(text)))
     return true;
   if (value.kind !== 'number') return false;
   const hasOneRange = range.tokens.length === 1 && range.tokens[0].kind !== 'qualitative';
   const isFragment = (token: LabToken): boolean =>
-    token !== value && !token.span[0].possibleArrow && computeGap(token, value) < MIN_NUMBER_GAP;
+    !readTokens.includes(token) &&
+    !token.span[0].possibleArrow &&
+    readTokens.some((other) => computeGap(token, other) < MIN_NUMBER_GAP);
   return (
     parseLabValue(reading.value) === null ||
     (hasOneRange && parseReferenceRange(range.text) === null) ||
@@ -70,29 +46,6 @@ function isIllegible({
       Math.abs(range.tokens[0].y - value.y) > MAX_ROW_OFFSET) ||
     selectTokens(tokens, 'number').some(isFragment)
   );
-}
-
-function getPrintedFlag({ tokens, value }: RangedRecord): LabFlag | undefined {
-  const marks = tokens
-    .filter((token) => token !== value)
-    .map(({ kind, text, span }) => (kind === 'mark' ? text : (span[0].possibleArrow ?? '')))
-    .join('');
-  if (/[↑H高]/.test(marks)) return 'high';
-  return /[↓L低]/.test(marks) ? 'low' : undefined;
-}
-
-/** An arrow whose direction is illegible still shows that the laboratory marked the row. */
-function hasMarkLikeToken({ tokens, value }: RangedRecord): boolean {
-  return tokens.some(
-    (token) =>
-      token.kind === 'mark' ||
-      (token !== value && token.kind !== 'unit' && token.text.length === 1),
-  );
-}
-
-function contradictsMark(record: RangedRecord): boolean {
-  const [flag, printedFlag] = [computeLabFlag(record.reading), getPrintedFlag(record)];
-  return flag !== null && printedFlag !== undefined && flag !== printedFlag;
 }
 
 /** True when a likely misreading that both passes could share would change the flag. */

@@ -1,6 +1,6 @@
 import { computeGap } from '../layout/textSpan';
 import { findTerm, isKnownCode } from '../names/glossaryIndex';
-import type { RangedRecord } from './checkReading';
+import type { RangedRecord } from './selectRange';
 import { selectTokens, type LabToken } from './labTokens';
 
 /** Line heights. */

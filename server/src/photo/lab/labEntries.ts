@@ -1,6 +1,6 @@
 import { findMinimum } from '../../inference/ocr/statistics';
 import { computeGap } from '../layout/textSpan';
-import { isKnownCode } from '../names/glossaryIndex';
+import { findTerm, isKnownCode } from '../names/glossaryIndex';
 import { translateName } from '../names/translateName';
 import { selectTokens, type LabToken } from './labTokens';
 
@@ -46,8 +46,17 @@ export function splitEntries(rows: LabToken[][]): LabEntry[] {
 
 function startsEntry(row: LabToken[], index: number, entry: LabEntry | undefined): boolean {
   const { kind, text, span } = row[index];
-  if (kind === 'label') return true;
-  if (kind === 'name') return text.length > 1 || !entry || translateName(span).kk !== null;
+  if (kind === 'label') return text.length > 1 || !entry;
+  if (kind === 'name') {
+    // One or two unknown characters inside a row are usually part of a stamp.
+    const hasOwnData = text.length > 1 && selectData(row.slice(index + 1, index + 5)).length > 1;
+    return (
+      !entry ||
+      text.length > 2 ||
+      hasOwnData ||
+      findTerm(translateName(span).text)?.category === 'lab'
+    );
+  }
   if (kind !== 'code' || isLeadingCode(row, index)) return false;
   // After a value, Latin letters are more often a misread unit than the next panel's name.
   return !entry || (selectData(entry.tokens).length > 0 && text.length > 1 && isKnownCode(text));

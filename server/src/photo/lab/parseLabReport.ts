@@ -7,11 +7,11 @@ import type { LabRow } from '../photoSchema';
 import { joinWrappedNames } from '../table/joinWrappedNames';
 import { orderByPanel } from '../table/orderByPanel';
 import { assignValues } from './assignValues';
-import { findUncertainRecords, type RangedRecord } from './checkReading';
+import { findUncertainRecords } from './checkReading';
 import { hasShiftedColumn } from './hasShiftedColumn';
 import { splitEntries } from './labEntries';
 import { normalizeUnit, selectTokens, tokenizeLabRow, type LabToken } from './labTokens';
-import { findPatient, selectRange } from './selectRange';
+import { findPatient, selectRange, type RangedRecord } from './selectRange';
 
 /** Line heights. */
 const MAX_ROW_PITCH = 2.6;

@@ -1,3 +1,4 @@
+import type { LabReading } from '@tildes/domain/lab/labFlag';
 import { compareReadingOrder, computeGap } from '../layout/textSpan';
 import type { LabRecord } from './assignValues';
 import { selectTokens, type LabToken } from './labTokens';
@@ -6,15 +7,20 @@ const ADULT_AGE = 18;
 /** Line heights. */
 const MAX_LOST_DASH_WIDTH = 1.2;
 
-export interface Patient {
+interface Patient {
   sex: string | undefined;
   isAdult: boolean;
 }
 
-export interface PrintedRange {
+interface PrintedRange {
   /** Not numeric when it lists several populations and none is known to be the patient's. */
   text: string;
   tokens: LabToken[];
+}
+
+export interface RangedRecord extends LabRecord {
+  range: PrintedRange;
+  reading: LabReading;
 }
 
 export function findPatient(pageText: string): Patient {

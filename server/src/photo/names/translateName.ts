@@ -27,8 +27,10 @@ const QUALIFIER_PATTERNS = [
 
 /** Translates a printed name with the glossary, and corrects a misread character in `text`. */
 export function translateName(span: TextSpan): Phrase {
-  // The recognizer's alphabet has no γ.
-  const text = removeSpacing(getText(span)).replace(/(?<![A-Za-z])[YyVv](?=-?谷氨|-GT)/, 'γ');
+  // The recognizer's alphabet has no γ, and it cannot tell l from I.
+  const text = removeSpacing(getText(span))
+    .replace(/(?<![A-Za-z])[YyVv](?=-?谷氨|-GT)/, 'γ')
+    .replace(/^C[I1]$/, 'Cl');
   if (!hasChinese(text)) return { text, kk: findTermByCode(text)?.kk ?? text };
   const doubtfulCharacters = getText(
     span.filter(({ confidence }) => confidence < MIN_CERTAIN_CONFIDENCE),

@@ -17,9 +17,12 @@ export function createPattern(strings: TemplateStringsArray, ...parts: string[])
   return new RegExp(String.raw(strings, ...parts).replaceAll('\\h', '\\p{sc=Han}'), 'gu');
 }
 
+/** The tests and charges whose name is one character. */
+export const ELEMENT_NAMES = '钾钠氯钙镁磷铁锌铜氧';
+
 const LATIN = 'A-Za-zα-ωⅠ-Ⅻ';
-const NAME_PREFIX = String.raw`(?:(?<![\d.])(?:\d{1,2}'?-|24(?=小时|h)|25(?=羟)))?(?:[${LATIN}][${LATIN}\d\-]{0,11})?`;
-const NAME_PART = String.raw`[\h${LATIN}%#]| (?=\h(?!\h))|(?<!\h\h) (?=\h)|(?<=(?<!\h)\h)\t(?=\h(?!\h))|[\-/+](?=[\h${LATIN}])|-?\d{1,2}(?=[\h${LATIN}]{2}|[a-z])|\s?\([^()\t█]{1,14}\)|\([\h${LATIN}]+|(?<=[\h${LATIN}])\)`;
+const NAME_PREFIX = String.raw`(?:(?<![\d.])(?:\d{1,2}'?-|24(?=小时|h)|25(?=羟)))?(?:[${LATIN}][${LATIN}\d\-]{0,11}(?: -| (?<=[${LATIN}]- ))?)?`;
+const NAME_PART = String.raw`[\h${LATIN}%#]| (?=\h(?!\h))|(?<!\h\h) (?=\h)|(?<=(?<!\h)\h)(?<![${ELEMENT_NAMES}])\t(?=\h(?!\h))|[\-/+](?=[\h${LATIN}])|-?\d{1,2}(?=[\h${LATIN}]{2}|[a-z])|\s?\([^()\t█]{1,14}\)|\([\h${LATIN}]+|(?<=[\h${LATIN}])\)`;
 const NAME_SUFFIX = String.raw`(?:(?<=[${LATIN}]|抗原|介素)-?\d{1,3}(?:-\d)?(?![\d.]))?`;
 /** A Chinese name with the Latin letters and digits that belong to it: β2-微球蛋白, 维生素B12. */
 export const NAME_SOURCE = String.raw`${NAME_PREFIX}\h(?:${NAME_PART})*${NAME_SUFFIX}`;

@@ -1,0 +1,70 @@
+import { computeLabFlag, type LabFlag } from '@tildes/domain/lab/labFlag';
+import type { LabToken } from './labTokens';
+import type { RangedRecord } from './selectRange';
+
+const MIN_MARKED_ROW_COUNT = 3;
+const MIN_MARKED_FRACTION = 0.8;
+
+/** Returns the records whose computed flag disagrees with the laboratory's arrow or letter. */
+export function findMarkConflicts(records: RangedRecord[]): RangedRecord[] {
+  const markedRecords = records.filter(
+    (record) => getPrintedFlag(record) && computeLabFlag(record.reading),
+  );
+  const agreeingRecords = markedRecords.filter(
+    (record) => getPrintedFlag(record) === computeLabFlag(record.reading),
+  );
+  // A stroke that is not where this report prints its marks is a rule or the edge of the paper.
+  const markPositions = agreeingRecords.map(getMarkPosition);
+  const contradictions = markedRecords.filter(
+    (record) =>
+      !agreeingRecords.includes(record) &&
+      (markPositions.length === 0 || markPositions.includes(getMarkPosition(record))),
+  );
+  // When most marks contradict their rows, the columns were joined one row apart.
+  if (contradictions.length >= Math.max(MIN_MARKED_ROW_COUNT, agreeingRecords.length))
+    return records;
+  return [...contradictions, ...findMissingMarks(records)];
+}
+
+export function getPrintedFlag(record: RangedRecord): LabFlag | undefined {
+  const mark = findMark(record);
+  return mark && readMark(mark);
+}
+
+function findMark({ tokens, value }: RangedRecord): LabToken | undefined {
+  return tokens.find((token) => token !== value && readMark(token));
+}
+
+function readMark({ kind, text, span }: LabToken): LabFlag | undefined {
+  const mark = kind === 'mark' ? text : (span[0].possibleArrow ?? '');
+  if (/[↑H高]/.test(mark)) return 'high';
+  return /[↓L低]/.test(mark) ? 'low' : undefined;
+}
+
+/** Counts which of the value and the range precede the mark. */
+function getMarkPosition(record: RangedRecord): number {
+  const markLeft = findMark(record)?.left ?? -Infinity;
+  return [record.value, record.range.tokens[0]].filter((token) => token && token.left < markLeft)
+    .length;
+}
+
+/** On a report that marks its other abnormal values, an unmarked one is probably misread. */
+function findMissingMarks(records: RangedRecord[]): RangedRecord[] {
+  const abnormalRecords = records.filter(
+    ({ reading }) => (computeLabFlag(reading) ?? 'normal') !== 'normal',
+  );
+  const unmarkedRecords = abnormalRecords.filter((record) => !hasMarkLikeToken(record));
+  const markedCount = abnormalRecords.length - unmarkedRecords.length;
+  return markedCount >= Math.max(MIN_MARKED_ROW_COUNT, MIN_MARKED_FRACTION * abnormalRecords.length)
+    ? unmarkedRecords
+    : [];
+}
+
+/** An arrow whose direction is illegible still shows that the laboratory marked the row. */
+function hasMarkLikeToken({ tokens, value }: RangedRecord): boolean {
+  return tokens.some(
+    (token) =>
+      token.kind === 'mark' ||
+      (token !== value && token.kind !== 'unit' && token.text.length === 1),
+  );
+}
