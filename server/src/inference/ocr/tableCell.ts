@@ -48,7 +48,7 @@ function mergeCells(first: TableCell, second: TableCell): TableCell {
 }
 
 /** Returns the parts of `cell` that none of `otherCells` covers. */
-function subtractCells(cell: TableCell, otherCells: TableCell[]): TableCell[] {
+export function subtractCells(cell: TableCell, otherCells: TableCell[]): TableCell[] {
   const { width, height } = cell.region;
   const coverage = new Array<boolean>(Math.ceil(width)).fill(false);
   for (const { region } of otherCells) {

@@ -8,6 +8,8 @@ import type { RangedRecord } from './selectRange';
 // Lengths are in line heights.
 const MAX_ROW_OFFSET = 0.5;
 const MIN_NUMBER_GAP = 0.6;
+/** 10^9/L, 10^12/L and %, when they are read as digits. */
+const MISREAD_UNIT = /^(?:109?|1012|96)$/;
 /** A number this many times its neighbour has probably lost its decimal point. */
 const SUSPICIOUS_VALUE_RATIO = 4;
 const SUSPICIOUS_LIMIT_RATIO = 10;
@@ -37,7 +39,9 @@ function isIllegible({
   const isFragment = (token: LabToken): boolean =>
     !readTokens.includes(token) &&
     !token.span[0].possibleArrow &&
-    readTokens.some((other) => computeGap(token, other) < MIN_NUMBER_GAP);
+    (MISREAD_UNIT.test(token.text) ? [value] : readTokens).some(
+      (other) => computeGap(token, other) < MIN_NUMBER_GAP,
+    );
   return (
     parseLabValue(reading.value) === null ||
     (hasOneRange && parseReferenceRange(range.text) === null) ||
