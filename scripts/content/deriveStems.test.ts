@@ -16,7 +16,7 @@ describe('deriveStems', () => {
   });
 
   it('keeps the capital letter of a name', () => {
-    expect(deriveStems('Ол Эльвираға барды.', [])).toEqual([expect.stringMatching(/^Эльвир/)]);
+    expect(deriveStems('Ол Эльнараға барды.', [])).toEqual([expect.stringMatching(/^Эльнар/)]);
   });
 });
 

@@ -11,13 +11,18 @@ const WORD_INSIDE_SENTENCE = /(?<=[\p{L}\d,] )\p{Script=Cyrillic}+/gu;
 /** A shorter stem, cut from one word, would match too many others. */
 const MIN_TRUNCATED_STEM_LENGTH = 5;
 
-/** The lower-case words of `text`, least frequent first. */
-function sortWordsByFrequency(text: string): string[] {
+/** The number of occurrences of each lower-case word of `text`. */
+export function countWords(text: string): Map<string, number> {
   const counts = new Map<string, number>();
   for (const word of text.toLowerCase().match(WORD) ?? []) {
     counts.set(word, (counts.get(word) ?? 0) + 1);
   }
-  return [...counts].sort(([, left], [, right]) => left - right).map(([word]) => word);
+  return counts;
+}
+
+/** The lower-case words of `text`, least frequent first. */
+function sortWordsByFrequency(text: string): string[] {
+  return [...countWords(text)].sort(([, left], [, right]) => left - right).map(([word]) => word);
 }
 
 /** The instrumental ending hides the hamza (сөзбен, жолмен), so rules cannot restore the vowels. */
@@ -37,6 +42,7 @@ function listWords(text: string, listedStems: Set<string>): string[] {
   const words = sortWordsByFrequency(text);
   const candidates = [
     ...words.flatMap(inflectInstrumental),
+    ...[...listedStems].filter((stem) => /^\p{Ll}+[мбп]ен$/u.test(stem)),
     ...words,
     ...words.filter((word) => listedStems.has(word)),
   ];

@@ -1,10 +1,11 @@
 import { applyRegionalTerms } from '@tildes/domain/script/regionalTerms';
+import { deriveHamzaWords } from '../deriveHamzaWords';
 import { deriveStems } from '../deriveStems';
 import { readTable, readTables, writeJsonArray } from '../files';
 import { getTermNames, readGlossary } from '../sourceTables';
 
 export function readKazakhText(): string {
-  const rows = ['.', 'corpus', 'words'].flatMap((directory) =>
+  const rows = ['.', 'corpus', 'pinyin', 'words'].flatMap((directory) =>
     readTables<{ kk?: string }>(directory),
   );
   const termNames = readGlossary().flatMap((row) => getTermNames(row, 'kk'));
@@ -19,4 +20,5 @@ export function buildStems(): void {
     ...listedStems,
     ...derivedStems,
   ]);
+  writeJsonArray('packages/domain/src/script/generated/hamzaWords.json', deriveHamzaWords(text));
 }

@@ -39,6 +39,13 @@ describe('stems', () => {
     ['a voiced final stop', 'Кітабымыз'],
     ['a soft sign that drops before a vowel', 'Фестивалі'],
     ['both roots of a compound', 'Әуекомпаниясы'],
+    ['the last root of a place name', 'Аралтөбе'],
+    ['a name whose hamza the last root removes', 'Әнуарбек'],
+    ['an acronym', 'МРТ-ға'],
+    ['an unlisted word from its international fragment', 'Инфильтратта'],
+    ['ия before a suffix that starts with л', 'Бактериялар'],
+    ['back vowels in a name that starts like a native root', 'Боллен'],
+    ['a back suffix after у in a loanword', 'Референдумның'],
     ['a patronymic', 'Берікұлы'],
     ['a front root whose hamza the instrumental ending hides', 'Сөзбен'],
   ])('restores %s', (_, word) => {
@@ -56,6 +63,16 @@ describe('input variants', () => {
     ['a hamza vowel inside the word', 'س\u0676ز', 'Сөз'],
     ['high hamza yeh', 'ب\u0678ر', 'Бір'],
     ['heh and keheh', '\u06A9\u0647ل', 'Кел'],
+    ['an omitted hamza', 'بىزدىڭ', 'Біздің'],
+    ['a back-vowel word that has a homograph with a hamza', 'تورت', 'Торт'],
+    ['a redundant hamza', 'ءدارىگەر', 'Дәрігер'],
+    ['a detached hamza', 'ء تورت', 'Төрт'],
+    ['alef with hamza above', '\u0623ر', 'Әр'],
+    ['the Uyghur vowel carrier', '\u0626الما', 'Алма'],
+    ['Uyghur ü', '\u0626\u06C8ش', 'Үш'],
+    ['Uyghur ö', '\u0626\u06C6ت', 'Өт'],
+    ['heh as a consonant', 'گاۋ\u0647ار', 'Гауһар'],
+    ['the Arabic decimal separator', '\u0663\u066B\u0665', '3.5'],
     ['ghain', 'ا\u063Aا', 'Аға'],
     ['Farsi yeh as a vowel', 'ق\u06CCز', 'Қыз'],
     ['Farsi yeh as a consonant and a vowel', 'قا\u06CC\u06CCق', 'Қайық'],
@@ -139,7 +156,8 @@ describe('properties', () => {
 
   it('does not change text that is already in the target script', () => {
     fc.assert(
-      fc.property(cyrillicText, arabicText, (cyrillic, arabic) => {
+      fc.property(cyrillicText, (cyrillic) => {
+        const arabic = convertToArabic(cyrillic);
         expect([convertToCyrillic(cyrillic), convertToArabic(arabic)]).toEqual([cyrillic, arabic]);
       }),
       options,

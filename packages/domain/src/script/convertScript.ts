@@ -1,6 +1,8 @@
 import type { KazakhLanguage } from '../languages';
+import hamzaWords from './generated/hamzaWords.json';
 import stems from './generated/stems.json';
 import { normalizeArabic, normalizeCyrillic } from './normalizeInput';
+import { createHamzaRestorer } from './restoreHamza';
 import { createStemIndex, type StemIndex } from './stemIndex';
 import { convertWordToArabic } from './wordToArabic';
 import { convertWordToCyrillic } from './wordToCyrillic';
@@ -21,6 +23,7 @@ const SENTENCE_BOUNDARY = /(?:\n|[!?؟。！？]|(?<![\s.][\u0621-\u06D5])[.۔][
 const SENTENCE_BOUNDARY_WINDOW = 12;
 
 let stemIndex: StemIndex | undefined;
+let restoreHamza: ((word: string) => string) | undefined;
 
 /**
  * Writes the Kazakh in `text`, which may be in either script or both, in the script of `target`.
@@ -44,7 +47,8 @@ function convertTextToCyrillic(text: string): string {
   return text
     .replace(ARABIC_WORD, (word, offset: number) => {
       stemIndex ??= createStemIndex(stems);
-      const cyrillic = convertWordToCyrillic(word, stemIndex);
+      restoreHamza ??= createHamzaRestorer(hamzaWords);
+      const cyrillic = convertWordToCyrillic(restoreHamza(word), stemIndex);
       return isSentenceStart(text, offset) ? capitalizeWord(cyrillic) : cyrillic;
     })
     .replace(/[،؛؟۔]/g, (mark) => PUNCTUATION_BY_ARABIC[mark]);

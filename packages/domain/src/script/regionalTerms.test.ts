@@ -6,6 +6,7 @@ describe.each([
   ['Қытайдың', 'Жұңгоның'],
   ['Қытайды', 'Жұңгоны'],
   ['Қытай тілін білемін', 'Ханзу тілін білемін'],
+  ['қытай сөздігі', 'ханзу сөздігі'],
   ['қытайша', 'ханзуша'],
   ['қауіпті', 'хауіпті'],
   ['қаупі', 'хаупі'],
@@ -29,6 +30,13 @@ it('replaces a term only at the start of a word', () => {
 
 it('accepts an input-only term but never writes it', () => {
   expect(applyRegionalTerms(removeRegionalTerms('шипагерге'))).toBe('дәрігерге');
+});
+
+it.each([
+  ['КТ-ға', 'CT-ға'],
+  ['УДЗ-дан', 'Ультрадыбыстан'],
+])('replaces the Russian abbreviation in %s', (standard, expected) => {
+  expect(applyRegionalTerms(standard)).toBe(expected);
 });
 
 it('keeps standard terms for Cyrillic readers', () => {

@@ -10,6 +10,10 @@ const REGIONAL_STEMS: StemPair[] = [
   ['қытай тіл', 'ханзу тіл'],
   ['қытай жазу', 'ханзу жазу'],
   ['қытай иероглиф', 'ханзу иероглиф'],
+  ['қытай әліпби', 'ханзу әліпби'],
+  ['қытай әріп', 'ханзу әріп'],
+  ['қытай сөз', 'ханзу сөз'],
+  ['қытай халық республика', 'жұңхуа халық республика'],
   ['қауіп', 'хауіп'],
   ['қаупі', 'хаупі'],
   ['құқық', 'ұқық'],
@@ -25,6 +29,21 @@ const INPUT_ONLY_STEMS: StemPair[] = [
   ['дәрігер', 'шипагер'],
   ['қатер', 'хатер'],
   ['ұялы телефон', 'қолфон'],
+];
+
+/** Xinjiang hospitals use Latin abbreviations, and the Russian ones mean nothing in Arabic letters. */
+const OUTPUT_ONLY_STEMS: StemPair[] = [
+  ['кт', 'CT'],
+  ['мрт', 'MRI'],
+  ['днқ', 'DNA'],
+  ['экг', 'электрокардиограмма'],
+  ['экг-', 'электрокардиограмма'],
+  ['удз', 'ультрадыбыс'],
+  ['удз-ға', 'ультрадыбысқа'],
+  ['удз-да', 'ультрадыбыста'],
+  ['удз-мен', 'ультрадыбыспен'],
+  ['удз-ны', 'ультрадыбысты'],
+  ['удз-сы', 'ультрадыбысы'],
 ];
 
 /** The suffixes that differ between Қытай and the vowel-final Жұңго and ханзу. */
@@ -57,7 +76,7 @@ const TWO_WAY_STEMS = [...REGIONAL_STEMS, ...inflectChina('жұңго')];
 const INPUT_STEMS = [...TWO_WAY_STEMS, ...INPUT_ONLY_STEMS, ...inflectChina('ханзу')];
 
 /** Replaces standard Kazakh terms with those used in Xinjiang. Input and output are Cyrillic. */
-export const applyRegionalTerms = createReplacer(new Map(TWO_WAY_STEMS));
+export const applyRegionalTerms = createReplacer(new Map([...TWO_WAY_STEMS, ...OUTPUT_ONLY_STEMS]));
 
 /** Replaces terms used in Xinjiang with standard Kazakh. Input and output are Cyrillic. */
 export const removeRegionalTerms = createReplacer(

@@ -45,6 +45,7 @@ const SKELETON_BY_SPELLING: Record<string, string> = {
   ия: 'йа',
   ию: 'йу',
   ье: 'йе',
+  ьи: 'йй',
   ъе: 'йе',
   нц: 'нс',
   ә: 'а',

@@ -1,3 +1,5 @@
+import { type Spelling, spellFragment } from './loanwordFragments';
+import { convertCyrillicToSkeleton } from './skeleton';
 import { isSuffixChain } from './suffixes';
 import { hasLoanwordSpelling, isFrontVowel, type LetterContext } from './vowelHarmony';
 
@@ -7,20 +9,18 @@ const IOTATED_VOWELS: Record<string, string> = { а: 'я', у: 'ю' };
 /** Names that keep an initial е despite a loanword spelling: Ербол, Есенов, Евгений. */
 const AFTER_INITIAL_YE = /^(?:[вуңжзш]|[рс][^айкптх]|[кл][ыа]|г[дыж])|[ео]в|^.?[қғұ]/;
 
-/** A Cyrillic spelling and the number of skeleton letters that it covers. */
-type Spelling = [text: string, letterCount: number];
-
 /**
  * Spells `skeleton` in Cyrillic by rule. `stem` is the known spelling of the word's start, which
  * `skeleton` continues; the result includes it.
  */
 export function spellSkeleton(skeleton: string, hasHamza: boolean, stem = ''): string {
   const isLoanword = hasLoanwordSpelling(skeleton);
+  const word = convertCyrillicToSkeleton(stem) + skeleton;
   let before = stem;
-  let index = 0;
-  while (index < skeleton.length) {
-    const context = { before, after: skeleton.slice(index + 1), hasHamza, isLoanword };
-    const [text, letterCount] = spellLetter(skeleton[index], context);
+  let index = word.length - skeleton.length;
+  while (index < word.length) {
+    const context = { before, after: word.slice(index + 1), hasHamza, isLoanword };
+    const [text, letterCount] = spellFragment(word, index) ?? spellLetter(word[index], context);
     before += text;
     index += letterCount;
   }
@@ -36,10 +36,7 @@ function spellLetter(letter: string, context: LetterContext): Spelling {
   if (letter === 'й') return spellYeh(context);
   if (letter === 'т' && startsAffricate(context)) return ['ц', 2];
   if (letter === 'с' && before.endsWith('н') && after.startsWith('йа')) return ['ц', 1];
-  if (
-    letter === 'е' &&
-    (before === '' ? isLoanword && !AFTER_INITIAL_YE.test(after) : before === 'а')
-  ) {
+  if (letter === 'е' && before === '' && isLoanword && !AFTER_INITIAL_YE.test(after)) {
     return ['э', 1];
   }
   return [letter, 1];

@@ -20,8 +20,10 @@ export function addStem(index: StemIndex, stem: string): void {
 
 /** The stems that can spell `prefix` when `suffix` follows it. Both are skeletons. */
 export function findStems(index: StemIndex, prefix: string, suffix: string): string[] {
+  // In бактериялар and бактериялық, л starts the suffix and does not end the stem бактериал.
+  if (prefix.endsWith('йал') && /^(?:а|ы[қғ])/.test(suffix)) return [];
   const stems = index.get(prefix) ?? [];
-  if (/^[аеоуй]/.test(suffix)) return stems.filter((stem) => !stem.endsWith('ь'));
+  if (/^[аеоуй]/.test(suffix)) return stems.filter((stem) => !/(?:ь|ий)$/.test(stem));
   return suffix.startsWith('ы') ? [...stems, ...findVoicedStems(index, prefix)] : stems;
 }
 

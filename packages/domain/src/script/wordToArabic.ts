@@ -15,6 +15,11 @@ export function requiresHamza(word: string): boolean {
   return FIRST_VOWEL_IS_FRONT.test(word) || UNMARKED_FRONT_WORD.test(word);
 }
 
+/** Whether the lower-case Cyrillic `word` can be typed so. A redundant hamza (ءبىزگە) is accepted. */
+export function agreesWithHamza(word: string, hasHamza: boolean): boolean {
+  return requiresHamza(word) === hasHamza || (hasHamza && /^[^аоұыяё]*[әеөүі]/.test(word));
+}
+
 export function convertWordToArabic(word: string): string {
   const lowerCaseWord = word.toLowerCase();
   const letters = convertSkeletonToArabic(convertCyrillicToSkeleton(lowerCaseWord));

@@ -1,9 +1,10 @@
+import { splitAtFinalRoot, splitAtInitialRoot } from './compounds';
 import { convertArabicToSkeleton, convertCyrillicToSkeleton, HAMZA } from './skeleton';
 import { spellSkeleton } from './spellSkeleton';
 import { findStems, type StemIndex } from './stemIndex';
-import { isSuffixChain } from './suffixes';
+import { isNounSuffixChain, isSuffixChain } from './suffixes';
 import { hasLoanwordSpelling } from './vowelHarmony';
-import { requiresHamza } from './wordToArabic';
+import { agreesWithHamza } from './wordToArabic';
 
 /** A stem of this length rarely starts an unrelated word, so any letters may follow it. */
 const UNAMBIGUOUS_STEM_LENGTH = 6;
@@ -13,16 +14,15 @@ const NATIVE_FRONT_STEM = /^[^аеоұүыіи]?[әө][^аәоұы]*$/;
 /** A name loses its capital letter before these suffixes: қазақстандық, қытайша. */
 const COMMON_NOUN_SUFFIX = /^(?:[лдт]ы[қкғг]|ш[ае])/;
 
-/** Roots that form compounds freely. Each has к, г or е, so its compounds have no hamza. */
-const INITIAL_ROOTS =
-  'әуе әлде аэро бейне еш кино көк көп микро өнер теле төле экс электро этно'.split(' ');
-const INITIAL_ROOT_BY_SKELETON = new Map(
-  INITIAL_ROOTS.map((root) => [convertCyrillicToSkeleton(root), root]),
-);
-const INITIAL_ROOT = new RegExp(`^(?:${[...INITIAL_ROOT_BY_SKELETON.keys()].join('|')})(?=....)`);
+/** An acronym takes its suffixes after a hyphen, where they are a separate word. */
+const ACRONYM = /^[А-ЯӘҒҚҢӨҰҮІ]{2,}$/;
 
-/** The last roots of personal names (Асылбек, Айгүл, Берікұлы), in skeleton letters. */
-const FINAL_ROOT = /(?<=...)(?:бек|гұл|ұлы|қызы)(?=$|ов|[нмтпкгдұқ])/;
+/** Names, and stems with a letter that only loanwords have, need a suffix to become verbs. */
+const NOUN_STEM = /[А-ЯӘҒҚӨҰҮІвфцчьэё]|ий$/;
+const VERB_FORMING_SUFFIX = /^[лдт][ае](?![рс])/;
+
+/** Sequences that look like suffixes but that no native word has: Боллен, Сандерс. */
+const FOREIGN_SEQUENCE = /лл|рр|ерс(?![аеы])/;
 
 /** Converts a normalized Arabic-script `word` by its longest known stem, or else by rule. */
 export function convertWordToCyrillic(word: string, stemIndex: StemIndex): string {
@@ -47,16 +47,23 @@ function spellByStem(
     for (const stem of findStems(stemIndex, skeleton.slice(0, length), suffix)) {
       if (length < UNAMBIGUOUS_STEM_LENGTH && !acceptsSuffix(stem, suffix)) continue;
       const spelling = spellSkeleton(suffix, hasHamza, stem.toLowerCase());
-      if (requiresHamza(spelling) !== hasHamza) continue;
-      return COMMON_NOUN_SUFFIX.test(suffix) ? spelling : stem[0] + spelling.slice(1);
+      if (agreesWithHamza(spelling, hasHamza)) return restoreCapitals(spelling, stem, suffix);
     }
   }
   return undefined;
 }
 
+function restoreCapitals(spelling: string, stem: string, suffix: string): string {
+  if (suffix === '') return stem;
+  return COMMON_NOUN_SUFFIX.test(suffix) ? spelling : stem[0] + spelling.slice(1);
+}
+
 /** Whether the skeleton `suffix` can follow a short `stem`. */
 function acceptsSuffix(stem: string, suffix: string): boolean {
+  if (ACRONYM.test(stem)) return suffix === '';
+  if (NOUN_STEM.test(stem) && !VERB_FORMING_SUFFIX.test(suffix)) return isNounSuffixChain(suffix);
   if (!NATIVE_FRONT_STEM.test(stem)) return isSuffixChain(suffix);
+  if (FOREIGN_SEQUENCE.test(stem + suffix)) return false;
   if (/[аоқғ]|.бек/.test(suffix.replace(/хана.*/, ''))) return false;
   // Before the instrumental ending, a word with no other к, г or е is more often back: дамуымен.
   if (/^[^кге]+[мбп]ен$/.test(stem + suffix) && suffix !== '') return false;
@@ -73,11 +80,12 @@ function spellCompound(
   hasHamza: boolean,
   stemIndex: StemIndex,
 ): string | undefined {
-  const initialRoot = INITIAL_ROOT.exec(skeleton)?.[0];
-  const splitIndex = initialRoot?.length ?? skeleton.search(FINAL_ROOT);
-  if (splitIndex < 0) return undefined;
-  const [head, tail] = [skeleton.slice(0, splitIndex), skeleton.slice(splitIndex)];
-  if (initialRoot && (isSuffixChain(tail) || /^[ыйу]/.test(tail))) return undefined;
-  const headSpelling = INITIAL_ROOT_BY_SKELETON.get(head) ?? spellWord(head, hasHamza, stemIndex);
-  return headSpelling + spellWord(tail, false, stemIndex).toLowerCase();
+  const initial = hasHamza ? undefined : splitAtInitialRoot(skeleton);
+  if (initial) return initial.root + spellWord(initial.tail, false, stemIndex).toLowerCase();
+  const final = splitAtFinalRoot(skeleton);
+  if (!final) return undefined;
+  // A к, г or е in the last root removes the hamza of the first: Әнуар, Әнуарбек.
+  const name = stemIndex.get(final.head)?.find((stem) => stem !== stem.toLowerCase());
+  const head = name ?? spellWord(final.head, hasHamza, stemIndex);
+  return head + spellSkeleton(final.tail, false, final.root);
 }
