@@ -1,5 +1,6 @@
+import { removeToneMarks } from '@tildes/domain/pinyin/tones';
 import { pinyin } from 'pinyin-pro';
-import { findNeutralToneOffsets, removeToneMark } from './neutralTones';
+import { findNeutralToneOffsets } from './neutralTones';
 import { findPolyphoneReading } from './polyphones';
 
 const HAN_CHARACTER = /\p{Script=Han}/u;
@@ -15,7 +16,7 @@ export function createPinyin(text: string): string {
   for (const { origin, pinyin: defaultReading } of pinyin(text, { type: 'all' })) {
     if (HAN_CHARACTER.test(origin)) {
       const reading = findPolyphoneReading(text, offset) ?? (defaultReading || UNKNOWN_SYLLABLE);
-      syllables.push(neutralToneOffsets.has(offset) ? removeToneMark(reading) : reading);
+      syllables.push(neutralToneOffsets.has(offset) ? removeToneMarks(reading) : reading);
     }
     offset += origin.length;
   }

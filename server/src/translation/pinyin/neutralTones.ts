@@ -7,20 +7,21 @@ const NEUTRAL_FINAL_WORDS = `
   时候 早上 晚上 名字 事情 消息 意思 关系 东西(?![方部南]) 地方(?![政性]) 生意(?!外) 买卖(?![双合]) 价钱 主意 脾气 运气 力气 福气 记性 岁数 功夫 工夫 故事 笑话 规矩 动静 部分 知识 态度 位置 味道 招牌 队伍
   明白 清楚 舒服 漂亮 厉害 便宜 麻烦 客气 热闹 暖和 凉快 结实 老实 踏实 糊涂 迷糊 模糊 马虎 困难 活泼 宽敞 大方(?![向案]) 勤快 痛快 利索 聪明
   喜欢 认识 告诉 休息 收拾 打听 打扮 打算 招呼 耽误 照顾 嘱咐 欺负 在乎 讲究 凑合 对付 折腾 伺候 答应 张罗
-  [这那哪家心夜]里 [前后左右里外上下东西南北]边(?![境界]) [身脸手腿脚背路桌床墙]上(?![午班])
+  (?<=[有没挺很])精神(?![病科疾分障压]) 哪个 [这那哪家心夜]里 [前后左右里外上下东西南北]边(?![境界]) [身脸手腿脚背路桌床墙]上(?![午班])
 `
   .trim()
   .split(/\s+/);
 
 /** Kinship terms and the verbs of "have a look" repeat one syllable; adverbs (慢慢) keep the tone. */
 const REDUPLICATED_SYLLABLES =
-  '爸妈哥姐弟妹爷奶叔伯姑舅婶姥公婆娃宝太星谢看听说试尝想问坐走等歇聊逛找摸查算猜量闻揉动痒';
+  '爸妈哥姐弟妹爷奶叔伯姑舅婶姥公婆娃宝太星谢看听说试尝想问坐走等歇聊逛找摸查算猜量闻揉动痒润擦按拍洗';
 
 const NEUTRAL_TONE = new RegExp(
   [
     ...NEUTRAL_FINAL_WORDS,
     ...[...REDUPLICATED_SYLLABLES].map((syllable) => syllable.repeat(2)),
     '[对来差了怪舍]不(?=[起及多得])',
+    '(?<=[咽吞吃喝抬举站蹲喘尿拉咳说想看听拿弯伸睁张])不(?=[上下起出进开动])', // 咽不下去
     '(?<!一)(?<verb>\\p{L})[不一](?=\\k<verb>)', // 疼不疼, 看一看
     '(?<!一)起来',
   ].join('|'),
@@ -32,12 +33,4 @@ export function findNeutralToneOffsets(text: string): Set<number> {
   return new Set(
     [...text.matchAll(NEUTRAL_TONE)].map((match) => match.index + match[0].length - 1),
   );
-}
-
-/** Keeps the diaeresis of ü. */
-export function removeToneMark(syllable: string): string {
-  return syllable
-    .normalize('NFD')
-    .replace(/\u0304|\u0301|\u030C|\u0300/g, '')
-    .normalize('NFC');
 }

@@ -3,6 +3,10 @@ type ReadingRule = readonly [reading: string, pattern: RegExp];
 
 const NUMERAL = '[\\d一二两三四五六七八九十半几]';
 
+/** The last characters of verbs after which 过 marks past experience rather than crossing. */
+const EXPERIENTIAL_VERB =
+  '[有吃喝用做去来见看听说学查验得患打咬服试住买卖换拍输受吐烧疼停摔伤术疗触现生犯测量抽戴涂问交付写洗补拔缝种吸诊院孕产作到理]';
+
 /**
  * Corrections to pinyin-pro, which knows few words and reads the rest character by character.
  * The first rule that matches wins. Where none matches, pinyin-pro's reading stands.
@@ -49,7 +53,7 @@ const RULES_BY_CHARACTER: Record<string, ReadingRule[]> = {
     ],
     [
       'zhǎng',
-      /(?<=[成生增家校院局市县乡村站班队组部厂店船机省州科处首兄酋]|护士|列车|董事|秘书)长|长(?=大|高|胖|出|得|了|满|在|辈|牙|个|成|着|[痘斑疮包肉]|好|疹|不[大高出好]|歪|口疮)|(?<=[没再会])长/y,
+      /(?<=[成生增家校院局市县乡村站班队组部厂店船机省州科处首兄酋]|护士|列车|董事|秘书)长|长(?=大|高|胖|出|得|了|满|在|辈|牙|个|成|着|[痘斑疮包肉]|好|疹|不[大高出好]|歪|口疮)|(?<=[没再会我你您他她上里边面下部又易常总新])长|长(?=.{0,3}[疹肿瘤疮癣痘疖泡茧斑]|智齿|结[石节]|息肉)/y,
     ],
   ],
   脏: [
@@ -118,7 +122,8 @@ const RULES_BY_CHARACTER: Record<string, ReadingRule[]> = {
     ],
   ],
   只: [
-    ['zhī', new RegExp(`(?<=${NUMERAL}|[这那哪每百千船]|多少)只(?![是有能要需会])`, 'y')],
+    ['zhī', new RegExp(`(?<=${NUMERAL}|[这那哪每百千船]|多少)只(?![是有能要需会剩])`, 'y')],
+    ['zhī', /(?<=[了有是买养])只(?=[小大]?(?:[羊猫狗鸡鸭鸟]|.?[虫蚊蜂鼠]))/y],
     ['zhǐ', /只/y],
   ],
   干: [
@@ -199,11 +204,23 @@ const RULES_BY_CHARACTER: Record<string, ReadingRule[]> = {
   鲜: [['xiǎn', /(?<=朝)鲜/y]],
   吧: [['bā', /(?<=[网酒])吧(?![。？！，])/y]],
   咖: [['gā', /咖(?=喱)/y]],
+  苔: [['tāi', /(?<=[舌白黄厚])苔/y]],
+  圈: [['juàn', /(?<=[羊牛马猪棚畜])圈|圈(?=养|舍)/y]],
   嚣: [['xiāo', /嚣/y]],
   咳: [['ké', /咳/y]],
   呤: [['líng', /呤/y]],
   结: [['jié', /(?<=淋巴)结/y]],
-  少: [['shǎo', /(?<=[多至减很])少/y]],
+  过: [
+    [
+      'guò',
+      /(?<=[超通经不难错路度]|[刚没太])过|过(?=[敏期量程度多少高低快年节夜了去来关]|马路|生日)/y,
+    ],
+    ['guo', new RegExp(`(?<=${EXPERIENTIAL_VERB})过|过(?=[吗没])`, 'y')],
+  ],
+  少: [
+    ['shao', /(?<=多)少(?![年数女])/y],
+    ['shǎo', /(?<=[多至减很])少/y],
+  ],
   没: [['méi', /没(?=收[到拾])/y]],
   载: [['zài', /(?<![记登刊])载/y]],
   夹: [['jiā', /夹/y]],

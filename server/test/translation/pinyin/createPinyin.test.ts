@@ -13,6 +13,11 @@ describe('createPinyin', () => {
     ['坐地铁', 'zuò dì tiě'],
     ['院长', 'yuàn zhǎng'],
     ['多长时间', 'duō cháng shí jiān'],
+    ['脸上长湿疹', 'liǎn shang zhǎng shī zhěn'],
+    ['吃过药', 'chī guo yào'],
+    ['有过敏', 'yǒu guò mǐn'],
+    ['多少钱', 'duō shao qián'],
+    ['咽不下去', 'yàn bu xià qù'],
     ['理发', 'lǐ fà'],
     ['睡不着觉', 'shuì bù zháo jiào'],
   ])('selects the reading of the polyphone in %s', (text, expected) => {
