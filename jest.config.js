@@ -25,7 +25,11 @@ function createAppProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { displayName: 'domain', roots: ['<rootDir>/packages', '<rootDir>/scripts'] },
+    {
+      displayName: 'domain',
+      roots: ['<rootDir>/packages', '<rootDir>/scripts'],
+      transformIgnorePatterns: ['/node_modules/(?!mpg123-decoder|@wasm-audio-decoders|@eshaz)'],
+    },
     createAppProject('ios'),
     createAppProject('android'),
   ],

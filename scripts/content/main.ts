@@ -1,8 +1,16 @@
+import { buildCharacters } from './steps/characters';
+import { buildCharacterWords } from './steps/characterWords';
+import { buildDialogues } from './steps/dialogues';
 import { buildGlossary } from './steps/glossary';
 import { buildIllustrations } from './steps/illustrations';
+import { buildKazakhAudio } from './steps/kazakhAudio';
+import { buildLetters } from './steps/letters';
 import { buildPhraseTable } from './steps/phraseTable';
 import { buildPhrasebook } from './steps/phrasebook';
+import { buildPinyinLessons } from './steps/pinyinLessons';
 import { buildStems } from './steps/stems';
+import { buildStrokes } from './steps/strokes';
+import { buildSyllableAudio } from './steps/syllableAudio';
 import { buildWords } from './steps/words';
 
 /** Each step reads content/ and writes deterministic files into a directory named generated. */
@@ -12,7 +20,15 @@ const STEPS: Record<string, () => void | Promise<void>> = {
   'phrase-table': buildPhraseTable,
   phrasebook: buildPhrasebook,
   words: buildWords,
+  letters: buildLetters,
+  dialogues: buildDialogues,
+  'kazakh-audio': buildKazakhAudio,
   illustrations: buildIllustrations,
+  characters: buildCharacters,
+  'character-words': buildCharacterWords,
+  strokes: buildStrokes,
+  'pinyin-lessons': buildPinyinLessons,
+  'syllable-audio': buildSyllableAudio,
 };
 
 async function runSteps(requestedNames: string[]): Promise<void> {

@@ -14,6 +14,7 @@ const TABS = [
   { routeName: 'index', icon: 'language', title: 'shell.translateTab' },
   { routeName: 'conversation', icon: 'chatbubbles', title: 'shell.conversationTab' },
   { routeName: 'photo', icon: 'camera', title: 'shell.photoTab' },
+  { routeName: 'learn', icon: 'school', title: 'shell.learnTab' },
   { routeName: 'settings', icon: 'settings', title: 'shell.settingsTab' },
 ] as const;
 

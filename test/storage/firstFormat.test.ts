@@ -1,5 +1,6 @@
 import { feedbackRepository } from '@/screens/feedback/feedbackQueue';
 import { verifyPin } from '@/screens/account/pinLock';
+import { exerciseResultRepository } from '@/screens/pinyin/exercises/exerciseResults';
 import { historyRepository } from '@/storage/history';
 import { photoJobRepository } from '@/storage/photoJobs';
 import { getSettings, loadSettings, updateSettings } from '@/storage/settings';
@@ -26,6 +27,7 @@ test.each([
   { name: 'photoJobs', repository: photoJobRepository },
   { name: 'wordProgress', repository: wordProgressRepository },
   { name: 'checkIns', repository: checkInRepository },
+  { name: 'exerciseResults', repository: exerciseResultRepository },
   { name: 'feedback', repository: feedbackRepository },
 ])('the $name records of format 1 open whole', async ({ name, repository }) => {
   const expectedRecords = Object.entries(fixture)

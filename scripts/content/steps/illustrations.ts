@@ -14,13 +14,19 @@ function createSvg(name: string): string {
   return `<svg viewBox="0 0 ${iconSet.width} ${iconSet.height}">${icon.body}</svg>`;
 }
 
-/** Turns each list of icon names into a JSON object of SVG documents by name. */
-export function buildIllustrations(): void {
+/** Writes a JSON object of SVG documents by icon name. */
+export function writeIllustrationSet(setName: string, iconNames: string[]): void {
+  const svgsByName = Object.fromEntries(iconNames.map((name) => [name, createSvg(name)]));
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  writeFileSync(
+    join(OUTPUT_DIRECTORY, `${setName}.json`),
+    `${JSON.stringify(svgsByName, null, 2)}\n`,
+  );
+}
+
+export function buildIllustrations(): void {
   for (const fileName of readdirSync(LIST_DIRECTORY)) {
     const names = readFileSync(join(LIST_DIRECTORY, fileName), 'utf8').trim().split(/\s+/);
-    const svgsByName = Object.fromEntries(names.map((name) => [name, createSvg(name)]));
-    const outputPath = join(OUTPUT_DIRECTORY, `${basename(fileName, '.txt')}.json`);
-    writeFileSync(outputPath, `${JSON.stringify(svgsByName, null, 2)}\n`);
+    writeIllustrationSet(basename(fileName, '.txt'), names);
   }
 }

@@ -15,6 +15,7 @@ import { BackTranslation } from './BackTranslation';
 import { FullScreenResult } from './FullScreenResult';
 import { TranslationBubbles } from './TranslationBubbles';
 import { UnverifiedNotice } from './UnverifiedNotice';
+import { WordTiles } from './WordTiles';
 
 interface TranslationCardProps {
   entry: SavedTranslation;
@@ -34,6 +35,7 @@ export function TranslationCard({ entry, backTranslation }: TranslationCardProps
       {backTranslation !== undefined && (
         <BackTranslation text={backTranslation} language={entry.sourceLang} />
       )}
+      <WordTiles entry={entry} backTranslation={backTranslation} />
       <Row>
         <SpeakButton
           {...speech}

@@ -1,0 +1,1 @@
+export { AlphabetScreen as default } from '@/screens/alphabet/AlphabetScreen';

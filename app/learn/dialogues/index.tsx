@@ -1,0 +1,1 @@
+export { DialogueListScreen as default } from '@/screens/dialogues/DialogueListScreen';

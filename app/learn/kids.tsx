@@ -1,0 +1,1 @@
+export { KidsAlphabetScreen as default } from '@/screens/alphabet/KidsAlphabetScreen';

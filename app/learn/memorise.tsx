@@ -1,0 +1,1 @@
+export { MemoriseScreen as default } from '@/screens/words/MemoriseScreen';

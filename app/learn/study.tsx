@@ -1,0 +1,1 @@
+export { DailyStudyScreen as default } from '@/screens/words/DailyStudyScreen';

@@ -1,0 +1,1 @@
+export { WordBankScreen as default } from '@/screens/words/WordBankScreen';

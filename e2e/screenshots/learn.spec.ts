@@ -1,0 +1,76 @@
+import { shiftDate } from '@tildes/domain/study/localDate';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { expect, test } from '../support/fixtures';
+
+function createCheckInStorage() {
+  const today = lightFormat(new Date(), 'yyyy-MM-dd');
+  const dates = Array.from({ length: 12 }, (_, index) => shiftDate(today, -1 - index));
+  return Object.fromEntries(dates.map((date) => [`checkIns/${date}`, { date, wordsStudied: 10 }]));
+}
+
+test('Learn Home, Daily Study, the Word Bank and dialogues', async ({ app, page }) => {
+  await app.openRoute('/learn', { storage: createCheckInStorage(), settings: { dailyGoal: 5 } });
+  await app.getControl(app.t('learn.start')).waitFor();
+  await app.captureScreen('learn');
+  await app.pressControl('learn.calendar');
+  await app.captureScreen('learn-calendar');
+  await app.pressControl('common.back');
+
+  await app.pressControl('learn.start');
+  await app.captureScreen('study-front');
+  for (let index = 0; index < 5; index++) {
+    await app.pressControl('words.reveal');
+    if (index === 2) await app.captureScreen('study');
+    await app.pressControl('words.known');
+  }
+  await app.captureScreen('study-finished');
+  await app.pressControl('words.done');
+
+  await app.pressControl('words.title');
+  await app.captureScreen('words');
+  await app.pressControl('common.favourites');
+  await app.captureScreen('words-empty');
+  await app.pressControl('words.showAll');
+  await app.pressControl('words.category');
+  await app.captureScreen('words-categories');
+  await app.pressControl('wordCategories.hospital');
+  await app.pressControl('words.memorise');
+  await app.pressControl('words.reveal');
+  await app.captureScreen('words-memorise');
+  await app.pressControl('common.close');
+  await page.getByRole('searchbox').fill('xindiantu');
+  await page.getByText('心电图', { exact: true }).first().click();
+  await app.captureScreen('words-detail');
+  await app.pressControl('common.back');
+  await app.pressControl('common.back');
+
+  await app.pressControl('dialogues.title');
+  await app.captureScreen('dialogues');
+  await app.pressControl('dialogues.hospital');
+  await app.pressControl('dialogues.playAll');
+  await app.captureScreen('dialogues-playing');
+  await expect(app.getControl(app.t('speech.stopPlayback'))).toBeVisible();
+});
+
+test('The alphabets', async ({ app, page }) => {
+  await app.openRoute('/learn');
+  await app.pressControl(`alphabet.title-${app.kazakhScript}`);
+  await app.captureScreen('alphabet');
+  await app.getControl(app.kazakhScript === 'kk-Arab' ? 'ءا' : 'Щщ').click();
+  await app.captureScreen('alphabet-letter');
+  await app.denyMicrophone();
+  await app.pressControl('speech.startRecording');
+  await app.captureScreen('alphabet-denied');
+  await app.pressControl('common.back');
+  await app.pressControl('common.back');
+
+  await app.pressControl('alphabet.kidsTitle');
+  await app.captureScreen('kids-non-joining');
+  await app.swipeRow(page.getByText('алма'));
+  await expect(page.getByText('2 / 33')).toBeVisible();
+  await app.pressControl('alphabet.nextLetter');
+  await app.captureScreen('kids');
+  await app.pressControl('alphabet.medial');
+  await app.captureScreen('kids-medial');
+});

@@ -1,0 +1,68 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { applyRegionalTerms } from '@tildes/domain/script/regionalTerms';
+import { writeAudioPacks } from '../audioPacks';
+import { respellForSynthesis } from '../respellForSynthesis';
+import { readPhrasebook, readWordRows } from '../sourceTables';
+import { readDialogueRows } from './dialogues';
+import { readLetterRows } from './letters';
+
+interface Utterance {
+  text: string;
+  wordsPerMinute: number;
+}
+
+const WORDS_PER_MINUTE = 175;
+/** At the normal speed a letter's sound is too short to imitate. */
+const LETTER_WORDS_PER_MINUTE = 90;
+
+const SETTINGS = {
+  // -z omits the pause at the end.
+  espeak: '-v kk+f3 -z --stdout',
+  // Mono at 24 kbit/s and 16 kHz. -t omits the information frame.
+  lame: '--quiet -t -m m -b 24 --resample 16 - -',
+};
+
+async function pipeThrough(
+  command: string,
+  options: string,
+  input: string | Buffer,
+): Promise<Buffer> {
+  const execution = promisify(execFile)(command, options.split(' '), { encoding: 'buffer' });
+  execution.child.stdin?.end(input);
+  return (await execution).stdout;
+}
+
+async function synthesizeClip({ text, wordsPerMinute }: Utterance): Promise<Buffer> {
+  const wave = await pipeThrough('espeak-ng', `${SETTINGS.espeak} -s ${wordsPerMinute}`, text);
+  return pipeThrough('lame', SETTINGS.lame, wave);
+}
+
+/** The key of each utterance is its Cyrillic text. */
+function createUtterances(texts: string[], wordsPerMinute: number): Record<string, Utterance> {
+  return Object.fromEntries(
+    texts.map((text) => [text, { text: respellForSynthesis(text), wordsPerMinute }]),
+  );
+}
+
+export async function buildKazakhAudio(): Promise<void> {
+  const sentences = [...readDialogueRows(), ...readPhrasebook()].map((row) => row.kk);
+  const letterSounds = readLetterRows().map((row) => row.spoken);
+  const texts = [
+    ...readWordRows().map((row) => row.kk),
+    ...sentences,
+    // Sentences in the Arabic script use regional terms, and must sound as they are written.
+    ...sentences.map(applyRegionalTerms),
+  ];
+  await writeAudioPacks({
+    name: 'kazakh',
+    packCount: 4,
+    inputs: {
+      ...createUtterances(texts, WORDS_PER_MINUTE),
+      ...createUtterances(letterSounds, LETTER_WORDS_PER_MINUTE),
+    },
+    settings: SETTINGS,
+    encodeClip: synthesizeClip,
+  });
+}

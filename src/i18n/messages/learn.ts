@@ -1,0 +1,53 @@
+import type { Catalogue } from '../catalogue';
+
+export const learn = {
+  kazakh: { en: 'Kazakh', zh: '哈萨克语', kk: 'Қазақ тілі' },
+  chinese: { en: 'Chinese', zh: '汉语', kk: 'Қытай тілі' },
+  dailyStudy: { en: 'Daily Study', zh: '每日学习', kk: 'Күнделікті сабақ' },
+  start: { en: 'Start', zh: '开始学习', kk: 'Бастау' },
+  continue: { en: 'Continue', zh: '继续学习', kk: 'Жалғастыру' },
+  goalMet: { en: 'Checked in today', zh: '今日已打卡', kk: 'Бүгінгі мақсат орындалды' },
+  dayCount: {
+    en: { one: '{{count}} day', other: '{{count}} days' },
+    zh: '{{count}} 天',
+    kk: '{{count}} күн',
+  },
+  letterCount: { en: '{{count}} letters', zh: '{{count}} 个字母', kk: '{{count}} әріп' },
+  kidsCaption: { en: 'Letter shapes', zh: '看图认字形', kk: 'Әріп пішіндері' },
+  wordBankCaption: { en: '5,000+ words', zh: '5000 多个词', kk: '5000+ сөз' },
+  pinyinCaption: { en: 'Sounds, tones', zh: '声母、韵母、声调', kk: 'Дыбыс пен тон' },
+  charactersCaption: { en: 'Stroke order', zh: '笔顺与字义', kk: 'Жазылу реті' },
+  dialoguesCaption: {
+    en: 'Greeting, shopping, hospital…',
+    zh: '问候、购物、看病……',
+    kk: 'Амандасу, сауда, аурухана…',
+  },
+  calendar: { en: 'Check-in calendar', zh: '打卡日历', kk: 'Оқу күнтізбесі' },
+  weekdayNames: {
+    en: 'M|T|W|T|F|S|S',
+    zh: '一|二|三|四|五|六|日',
+    kk: 'Дс|Сс|Ср|Бс|Жм|Сб|Жс',
+    kkArab: 'د|س|س|ب|ج|س|ج',
+  },
+  previousMonth: { en: 'Previous month', zh: '上个月', kk: 'Алдыңғы ай' },
+  nextMonth: { en: 'Next month', zh: '下个月', kk: 'Келесі ай' },
+  monthYear: { en: '{{month}} {{year}}', zh: '{{year}}年{{month}}', kk: '{{year}}, {{month}}' },
+  checkedInOn: {
+    en: '{{day}}: checked in',
+    zh: '{{day}}：已打卡',
+    kk: '{{day}}: мақсат орындалды',
+  },
+  streak: { en: 'Current streak', zh: '连续打卡', kk: 'Үзіліссіз оқу' },
+  checkInTotal: { en: 'Days checked in', zh: '累计打卡', kk: 'Оқыған күндер' },
+  wordsStudied: { en: 'Words studied', zh: '学过的词', kk: 'Оқылған сөздер' },
+  wordsKnown: { en: 'Words mastered', zh: '已掌握的词', kk: 'Меңгерілген сөздер' },
+  checkInRule: {
+    en: 'Study {{count}} words in a day to check in.',
+    zh: '每天学满 {{count}} 个词即可打卡。',
+    kk: 'Бір күнде {{count}} сөз оқысаңыз, сол күн белгіленеді.',
+  },
+  repeat: { en: 'Repeat ×{{count}}', zh: '跟读 {{count}} 遍', kk: '{{count}} рет тыңдау' },
+  playKazakh: { en: 'Play in Kazakh', zh: '播放哈萨克语', kk: 'Қазақша тыңдау' },
+  playChinese: { en: 'Play in Chinese', zh: '播放汉语', kk: 'Қытайша тыңдау' },
+  playWord: { en: 'Play {{word}}', zh: '播放 {{word}}', kk: 'Тыңдау: {{word}}' },
+} satisfies Catalogue;

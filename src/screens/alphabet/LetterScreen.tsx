@@ -1,0 +1,69 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { LessonHeader } from '@/components/lessons/LessonHeader';
+import { RepeatButton } from '@/components/lessons/RepeatButton';
+import { useLessonSounds } from '@/components/lessons/useLessonSounds';
+import { WordListItem } from '@/components/lessons/WordListItem';
+import { ListGroup } from '@/components/ListGroup';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { loadLetters } from '@/content/letters';
+import { findWord } from '@/content/words';
+import { useI18n } from '@/i18n/useI18n';
+import type { Sound } from '@/services/audio/sounds';
+
+import { LetterCard } from './LetterCard';
+import { useAlphabetScript } from './letterDisplay';
+import { LetterPager } from './LetterPager';
+import { PracticeCard } from './PracticeCard';
+
+export function LetterScreen(): ReactNode {
+  const { t } = useI18n();
+  const script = useAlphabetScript();
+  const params = useLocalSearchParams<{ letter: string }>();
+  const { getKazakhSounds } = useLessonSounds();
+  const letters = loadLetters(script);
+  const index = Math.max(
+    0,
+    letters.findIndex(({ cyrillic }) => cyrillic === params.letter),
+  );
+  const letter = letters[index];
+  const examples = letter.exampleIds.flatMap((id) => findWord(id) ?? []);
+  const getSounds = (): Sound[] => getKazakhSounds(letter.spokenText);
+
+  function stepLetter(step: number): void {
+    router.setParams({
+      letter: letters[(index + step + letters.length) % letters.length].cyrillic,
+    });
+  }
+
+  return (
+    <Screen
+      header={<LessonHeader title={t(`alphabet.title-${script}`)} />}
+      footer={
+        <LetterPager onStep={stepLetter}>
+          <RepeatButton key={index} getSounds={getSounds} />
+        </LetterPager>
+      }
+    >
+      <LetterCard letter={letter} script={script} />
+      <PracticeCard key={index} getSounds={getSounds} />
+      <SectionTitle>{t('alphabet.examples')}</SectionTitle>
+      <ListGroup>
+        {examples.map((word) => (
+          <WordListItem
+            key={word.id}
+            word={word}
+            script={script}
+            getSounds={() => getKazakhSounds(word.kkCyrl)}
+          />
+        ))}
+      </ListGroup>
+      <AppText variant="caption" color="textHint" align="center">
+        {t('options.lessonVoiceHint')}
+      </AppText>
+    </Screen>
+  );
+}
