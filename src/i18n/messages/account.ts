@@ -25,7 +25,7 @@ export const account = {
   enterNewPin: {
     en: 'Choose a PIN of 4 to 8 digits',
     zh: '请设置 4 到 8 位数字密码',
-    kk: '4–8 саннан тұратын код таңдаңыз',
+    kk: '4–8 цифрдан тұратын код таңдаңыз',
   },
   repeatNewPin: { en: 'Enter it once more', zh: '请再输入一次', kk: 'Тағы бір рет енгізіңіз' },
   pinMismatch: {
@@ -48,9 +48,9 @@ export const account = {
   digitsEntered: {
     en: { one: '{{count}} digit entered', other: '{{count}} digits entered' },
     zh: '已输入 {{count}} 位',
-    kk: '{{count}} сан енгізілді',
+    kk: '{{count}} цифр енгізілді',
   },
-  deleteDigit: { en: 'Delete the last digit', zh: '删除一位', kk: 'Соңғы санды өшіру' },
+  deleteDigit: { en: 'Delete the last digit', zh: '删除一位', kk: 'Соңғы цифрды өшіру' },
   submitPin: { en: 'Confirm', zh: '确认', kk: 'Растау' },
   forgotPin: { en: 'Forgot your PIN?', zh: '忘记密码？', kk: 'Кодты ұмыттыңыз ба?' },
   forgotPinWarning: {

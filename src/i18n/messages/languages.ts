@@ -14,7 +14,7 @@ export const languages = {
     ru: 'Казахский, кириллица',
   },
   kk: { en: 'Kazakh', zh: '哈萨克语', kk: 'Қазақ тілі', ru: 'Казахский' },
-  zh: { en: 'Chinese', zh: '汉语', kk: 'Қытай тілі', ru: 'Китайский', kkArab: 'حانزۋ ءتىلى' },
+  zh: { en: 'Chinese', zh: '汉语', kk: 'Қытай тілі', ru: 'Китайский' },
   en: { en: 'English', zh: '英语', kk: 'Ағылшын тілі', ru: 'Английский' },
   ru: { en: 'Russian', zh: '俄语', kk: 'Орыс тілі', ru: 'Русский' },
   swap: {

@@ -10,7 +10,6 @@ export const photo = {
     en: 'Photograph a sign, a label or a notice in Chinese.',
     zh: '拍下中文招牌、标签或通知。',
     kk: 'Қытайша жазуды, жапсырманы не хабарландыруды түсіріңіз.',
-    kkArab: 'حانزۋشا جازۋدى، جاپسىرمانى نە حابارلاندىرۋدى ءتۇسىرىڭىز.',
   },
   'hint-lab': {
     en: 'Lay the report flat and fit in the whole table.',
@@ -62,7 +61,6 @@ export const photo = {
     en: 'No Chinese text detected.',
     zh: '未检测到中文。',
     kk: 'Қытайша мәтін табылмады.',
-    kkArab: 'حانزۋشا ءماتىن تابىلمادى.',
   },
   noTextHint: {
     en: 'Move closer, hold the phone still and use good light.',

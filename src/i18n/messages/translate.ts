@@ -13,7 +13,6 @@ export const translate = {
     en: 'Type or speak Chinese',
     zh: '输入或说汉语',
     kk: 'Қытайша жазыңыз не айтыңыз',
-    kkArab: 'حانزۋشا جازىڭىز نە ايتىڭىز',
   },
   'placeholder-en': {
     en: 'Type or speak English',
