@@ -36,5 +36,7 @@ it.each(setNames)('decodes every slice of the %s packs to audible sound', async 
 });
 
 it('keeps the Kazakh audio under 19 MB', () => {
-  expect(Buffer.concat(readPacks('kazakh')).length).toBeLessThan(19_000_000);
+  expect(Buffer.concat(['kazakhWords', 'kazakhSentences'].flatMap(readPacks)).length).toBeLessThan(
+    19_000_000,
+  );
 });

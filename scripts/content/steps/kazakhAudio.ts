@@ -46,23 +46,29 @@ function createUtterances(texts: string[], wordsPerMinute: number): Record<strin
   );
 }
 
+/** Words and sentences are separate sets, so that editing a sentence leaves the larger one as it is. */
 export async function buildKazakhAudio(): Promise<void> {
-  const sentences = [...readDialogueRows(), ...readPhrasebook()].map((row) => row.kk);
   const letterSounds = readLetterRows().map((row) => row.spoken);
-  const texts = [
-    ...readWordRows().map((row) => row.kk),
-    ...sentences,
-    // Sentences in the Arabic script use regional terms, and must sound as they are written.
-    ...sentences.map(applyRegionalTerms),
-  ];
+  const words = readWordRows().map((row) => row.kk);
+  const sentences = [...readDialogueRows(), ...readPhrasebook()].map((row) => row.kk);
+  const encoder = { settings: SETTINGS, encodeClip: synthesizeClip };
   await writeAudioPacks({
-    name: 'kazakh',
-    packCount: 4,
+    ...encoder,
+    name: 'kazakhWords',
+    packCount: 3,
     inputs: {
-      ...createUtterances(texts, WORDS_PER_MINUTE),
+      ...createUtterances(words, WORDS_PER_MINUTE),
       ...createUtterances(letterSounds, LETTER_WORDS_PER_MINUTE),
     },
-    settings: SETTINGS,
-    encodeClip: synthesizeClip,
+  });
+  await writeAudioPacks({
+    ...encoder,
+    name: 'kazakhSentences',
+    packCount: 1,
+    // Sentences in the Arabic script use regional terms, and must sound as they are written.
+    inputs: createUtterances(
+      [...sentences, ...sentences.map(applyRegionalTerms)],
+      WORDS_PER_MINUTE,
+    ),
   });
 }

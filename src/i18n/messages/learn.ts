@@ -31,7 +31,11 @@ export const learn = {
   },
   previousMonth: { en: 'Previous month', zh: '上个月', kk: 'Алдыңғы ай' },
   nextMonth: { en: 'Next month', zh: '下个月', kk: 'Келесі ай' },
-  monthYear: { en: '{{month}} {{year}}', zh: '{{year}}年{{month}}', kk: '{{year}}, {{month}}' },
+  monthYear: {
+    en: '{{month}} {{year}}',
+    zh: '{{year}}年{{month}}',
+    kk: '{{year}} жылғы {{month}}',
+  },
   checkedInOn: {
     en: '{{day}}: checked in',
     zh: '{{day}}：已打卡',
