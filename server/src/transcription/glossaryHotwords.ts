@@ -4,7 +4,7 @@ import glossary from '../translation/generated/glossary.json';
 /** Shorter terms are too easily substituted for other words that sound alike. */
 const MIN_CHINESE_TERM_LENGTH = 3;
 
-/** Only Chinese is biased: in the other languages, hotwords insert as many terms as they recover. */
+/** Only Chinese has hotwords: elsewhere they insert as many false terms as they recover. */
 export const CHINESE_HOTWORDS: HotwordList = {
   phrases: glossary
     .flatMap((term) => term.names.zh)

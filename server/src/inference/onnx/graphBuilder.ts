@@ -54,7 +54,7 @@ export class GraphBuilder {
     return value;
   }
 
-  /** Names an intermediate float32 value for `exposeCheckpoints`. The first use of `name` counts. */
+  /** Names an intermediate float32 value for `exposeCheckpoints`. The first mark counts. */
   markCheckpoint(name: string, value: Value): Value {
     if (!this.checkpoints.has(name)) this.checkpoints.set(name, value);
     return value;
@@ -78,7 +78,7 @@ export class GraphBuilder {
     return this.addLiteral(data, typeof integers === 'number' ? [] : [data.length]);
   }
 
-  /** `operator` is an ONNX name such as `Softmax`, or `com.microsoft.MatMulNBits`. */
+  /** `operator` is an ONNX name such as `Softmax`, or `com.microsoft.QuickGelu`. */
   addNode(operator: string, inputs: NodeInput[], attributes: Attributes = {}): Value {
     return this.addMultiOutputNode(operator, inputs, 1, attributes)[0];
   }

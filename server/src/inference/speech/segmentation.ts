@@ -10,7 +10,7 @@ const MAX_SPEECH_LENGTH = 625;
 const MARGIN = 16;
 
 /** `end` is exclusive. */
-export interface WindowRange {
+interface WindowRange {
   start: number;
   end: number;
 }

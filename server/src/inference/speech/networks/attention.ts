@@ -6,30 +6,31 @@ function splitHeads({ network, headCount }: StackContext, frames: Value, headSiz
   return network.transpose(network.reshape(frames, [0, headCount, headSize]), [1, 0, 2]);
 }
 
-/** Returns [head, query, lag]. The tensor `weightName` maps lag encodings to position keys. */
-function computeLagScores(
-  context: StackContext,
-  weightName: string,
-  positionQueries: Value,
-): Value {
+/**
+ * Converts scores [1, query, lag] to [1, query, key], where lag = key - query. Reading the
+ * flattened scores with rows one element shorter shifts each row by one more column.
+ */
+function convertLagsToKeys(context: StackContext, scores: Value): Value {
+  const { network, frameDimension } = context;
+  const shifted = network.slice(network.reshape(scores, [-1]), 0, context.lastFrameIndex, -1);
+  const skewed = network.addNode('Reshape', [shifted, context.skewedShape]);
+  const keyScores = network.slice(skewed, 2, 0, context.frameCount);
+  return network.declareShape(keyScores, [1, frameDimension, frameDimension]);
+}
+
+/** Returns [head, query, key]. The tensor `weightName` maps lag encodings to position keys. */
+function computePositionScores(context: StackContext, weightName: string, queries: Value): Value {
   const { network, headCount, positionHeadSize, lagEncodings } = context;
   const [encodingSize] = network.getShape(weightName).slice(-1);
   const weight = network.addParameter(weightName, [headCount * positionHeadSize, encodingSize]);
   const keys = network.addNode('Gemm', [weight, lagEncodings], { transB: 1 });
-  return network.matMul(positionQueries, network.reshape(keys, [headCount, positionHeadSize, -1]));
-}
-
-/**
- * Converts scores [head, query, lag] to [head, query, key], where lag = key - query. Reading the
- * flattened scores with rows one element shorter shifts each row by one more column.
- */
-function convertLagsToKeys(context: StackContext, scores: Value): Value {
-  const { network, headCount, frameDimension } = context;
-  const flattened = network.reshape(scores, [headCount, -1]);
-  const shifted = network.slice(flattened, 1, context.lastFrameIndex, -1);
-  const skewed = network.addNode('Reshape', [shifted, context.skewedShape]);
-  const keyScores = network.slice(skewed, 2, 0, context.frameCount);
-  return network.declareShape(keyScores, [headCount, frameDimension, frameDimension]);
+  const keysByHead = network.split(keys, Array(headCount).fill(positionHeadSize), 0);
+  // The lag scores of all heads together would be the encoder's largest tensor.
+  const scoresByHead = network
+    .split(queries, Array(headCount).fill(1), 0)
+    .map((headQueries, headIndex) => network.matMul(headQueries, keysByHead[headIndex]))
+    .map((lagScores) => convertLagsToKeys(context, lagScores));
+  return network.concat(scoresByHead, 0);
 }
 
 /**
@@ -52,8 +53,8 @@ export function computeAttentionWeights(
     transB: 1,
     alpha: { float: queryScale },
   });
-  const lagScores = computeLagScores(context, positionWeightName, positionQueries);
-  const scores = network.add(contentScores, convertLagsToKeys(context, lagScores));
+  const positionScores = computePositionScores(context, positionWeightName, positionQueries);
+  const scores = network.add(contentScores, positionScores);
   return network.markCheckpoint('layer.attention_weights', network.addNode('Softmax', [scores]));
 }
 

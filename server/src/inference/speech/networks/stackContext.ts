@@ -15,7 +15,7 @@ export interface StackContext {
   frameDimension: string;
   frameCount: Value;
   lastFrameIndex: Value;
-  /** [headCount, frameCount, 2 * frameCount - 1] */
+  /** [1, frameCount, 2 * frameCount - 1] */
   skewedShape: Value;
   /** One row for each lag from 1 - frameCount to frameCount. */
   lagEncodings: Value;
@@ -34,7 +34,7 @@ export function createStackContext(
   const frameCount = countFrames(network, frames);
   const center = network.addIntegers([MAX_LAG]);
   const [start, end] = [network.sub(center, frameCount), network.add(center, frameCount)];
-  const skewedSizes = [network.addIntegers([headCount]), frameCount, network.addIntegers([-1])];
+  const skewedSizes = [network.addIntegers([1]), frameCount, network.addIntegers([-1])];
   return {
     network,
     channelCount,
