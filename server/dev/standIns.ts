@@ -2,8 +2,10 @@ import type { SpokenLanguage } from '@tildes/domain/languages';
 import type { Engines } from '../src/engines';
 import type { Engine } from '../src/inference/engine';
 import { decodeImage } from '../src/inference/ocr/decodeImage';
+import type { OcrEngine } from '../src/inference/ocr/ocrPage';
 import type { SpeechRecognizer } from '../src/inference/speech/speechRecognizer';
 import type { Hypothesis, TranslationTask } from '../src/inference/translation/translator';
+import { runPhotoTask } from '../src/photo/photoTask';
 import { runTranscriptionTask } from '../src/transcription/transcriptionTask';
 import { createOcrPage } from './createOcrPage';
 
@@ -20,6 +22,11 @@ const SAMPLE_PAGE = createOcrPage(`
 项目                                    金额
 门诊挂号                                10.00
 门诊换药                                25.50`);
+
+const recognizePage: OcrEngine = async ({ image }) => {
+  await decodeImage(image);
+  return SAMPLE_PAGE;
+};
 
 const recognizer: SpeechRecognizer = {
   recognizeSpeech: async ({ language }) => STAND_IN_TRANSCRIPTS[language],
@@ -42,8 +49,5 @@ export function createStandInEngine<Task, Result>(
 export const STAND_IN_ENGINES: Engines = {
   speech: createStandInEngine((task) => runTranscriptionTask(recognizer, task)),
   translation: createStandInEngine(reverseSentences),
-  photo: createStandInEngine(async ({ image }) => {
-    await decodeImage(image);
-    return SAMPLE_PAGE;
-  }),
+  photo: createStandInEngine((task) => runPhotoTask(recognizePage, task)),
 };

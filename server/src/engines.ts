@@ -6,16 +6,17 @@ import type { Engine } from './inference/engine';
 import { downloadMissingFiles } from './inference/models/downloadMissingFiles';
 import { SPEECH_MODEL, TRANSLATION_MODEL, type ModelSource } from './inference/models/modelSources';
 import { createProgressPrinter } from './inference/models/progressPrinter';
-import type { OcrPage, OcrTask } from './inference/ocr/ocrPage';
 import { WorkerPool } from './inference/pool/workerPool';
 import type { Hypothesis, TranslationTask } from './inference/translation/translator';
 import { ADAPTER_PATH, resolveWorkerFile } from './paths';
+import type { ParsedPage } from './photo/parsePage';
+import type { PhotoTask } from './photo/photoTask';
 import type { TranscriptionTask } from './transcription/transcriptionTask';
 
 interface EngineTypes {
   speech: { task: TranscriptionTask; result: string };
   translation: { task: TranslationTask; result: Hypothesis[][] };
-  photo: { task: OcrTask; result: OcrPage };
+  photo: { task: PhotoTask; result: ParsedPage };
 }
 
 export type EngineName = keyof EngineTypes;

@@ -65,9 +65,12 @@ function isChineseText(span: TextSpan): boolean {
 }
 
 function removeTableText(rows: TextSpan[], tableLines: ParsedLine[]): TextSpan[] {
-  const tableGlyphs = new Set(tableLines.flatMap(({ span }) => span));
+  // Parsers may copy a glyph, but a copy shares its corners.
+  const tableCorners = new Set(
+    tableLines.flatMap(({ span }) => span).map(({ corners }) => corners),
+  );
   return rows
-    .map((row) => row.filter((glyph) => !tableGlyphs.has(glyph)))
+    .map((row) => row.filter(({ corners }) => !tableCorners.has(corners)))
     .filter((span) => /\p{sc=Han}\s?\p{sc=Han}/u.test(getText(span)));
 }
 

@@ -5,7 +5,6 @@ import { createTaskContext } from '../http/createTaskContext';
 import { readMultipartBody } from '../http/requestBody';
 import type { TaskContext } from '../inference/pool/taskContext';
 import type { TranslationService } from '../translation/translationService';
-import { parsePage } from './parsePage';
 import { photoFieldSchema } from './photoSchema';
 import { translatePage } from './translatePage';
 
@@ -26,9 +25,7 @@ export function createPhotoRouter(
       clientTimeoutMs: PHOTO_TIMEOUT_MS,
       estimatedMs: ESTIMATED_MS,
     });
-    const page = await engine.run({ image: file, isTable: fields.mode !== 'general' }, context);
-    response.json(
-      await translatePage(parsePage(page, fields.mode), createService(context), context.signal),
-    );
+    const page = await engine.run({ image: file, mode: fields.mode }, context);
+    response.json(await translatePage(page, createService(context), context.signal));
   });
 }

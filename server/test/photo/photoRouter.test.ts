@@ -4,6 +4,7 @@ import { expect, it, vi } from 'vitest';
 import { createOcrPage } from '../../dev/createOcrPage';
 import { createStandInEngine, STAND_IN_ENGINES } from '../../dev/standIns';
 import { photoResponseSchema } from '../../src/photo/photoSchema';
+import { runPhotoTask } from '../../src/photo/photoTask';
 import { startTestServer } from '../support/startTestServer';
 
 const IMAGE = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
@@ -14,7 +15,7 @@ async function readPage(text: string, mode: string) {
   const runTranslation = vi.fn(STAND_IN_ENGINES.translation.run);
   const { http, logLines } = await startTestServer({
     engines: {
-      photo: createStandInEngine(async () => createOcrPage(text)),
+      photo: createStandInEngine((task) => runPhotoTask(async () => createOcrPage(text), task)),
       translation: createStandInEngine(runTranslation),
     },
   });

@@ -8,36 +8,35 @@ const MIN_DIGIT_CONFIDENCE = 0.72;
 
 /** Returns `reading` with `isDisputed` set wherever `secondReading` has different digits or signs. */
 export function markDisputedGlyphs(reading: Glyph[], secondReading: Glyph[]): Glyph[] {
-  const [first, second] = [reading, secondReading].map((glyphs) =>
+  const result = reading.map((glyph) => ({ ...glyph }));
+  const [first, second] = [result, secondReading].map((glyphs) =>
     glyphs.filter(({ character }) => character !== ' '),
   );
   const [firstText, secondText] = [first, second].map((glyphs) => glyphs.map(foldGlyph).join(''));
-  const disputedGlyphs = new Set<Glyph>();
   let [firstStart, secondStart] = [0, 0];
   for (const [firstEnd, secondEnd] of alignTexts(firstText, secondText)) {
-    const replacedGlyphs = first.slice(firstStart, firstEnd);
-    const difference =
-      firstText.slice(firstStart, firstEnd) + secondText.slice(secondStart, secondEnd);
-    if (NUMERIC_CHARACTER.test(difference)) {
+    if (
+      NUMERIC_CHARACTER.test(
+        firstText.slice(firstStart, firstEnd) + secondText.slice(secondStart, secondEnd),
+      )
+    ) {
       // A character that only the second reading has disputes the glyphs on both sides of it.
-      const neighbors = first.slice(Math.max(0, firstStart - 1), firstEnd + 1);
-      for (const glyph of replacedGlyphs.length > 0 ? replacedGlyphs : neighbors) {
-        disputedGlyphs.add(glyph);
-      }
+      const margin = firstStart === firstEnd ? 1 : 0;
+      for (const glyph of first.slice(Math.max(0, firstStart - margin), firstEnd + margin))
+        glyph.isDisputed = true;
     }
-    if (/\d/.test(firstText.charAt(firstEnd))) {
+    if (firstText.startsWith('1U', firstEnd) && second[secondEnd].character === 'I') {
+      first[firstEnd].character = 'I';
+    } else if (/\d/.test(firstText.charAt(firstEnd))) {
       const confidence = (first[firstEnd].confidence + second[secondEnd].confidence) / 2;
-      if (confidence < MIN_DIGIT_CONFIDENCE) disputedGlyphs.add(first[firstEnd]);
+      first[firstEnd].isDisputed ||= confidence < MIN_DIGIT_CONFIDENCE;
     }
     [firstStart, secondStart] = [firstEnd + 1, secondEnd + 1];
   }
-  return reading.map((glyph) =>
-    disputedGlyphs.has(glyph) ? { ...glyph, isDisputed: true } : glyph,
-  );
+  return result;
 }
 
-function foldGlyph({ character }: Glyph, index: number, glyphs: Glyph[]): string {
-  if (character === 'I' && glyphs[index + 1]?.character === 'U') return character;
+function foldGlyph({ character }: Glyph): string {
   return EQUIVALENT_CHARACTERS.find((group) => group.includes(character))?.[0] ?? character;
 }
 

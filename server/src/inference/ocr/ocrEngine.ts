@@ -2,7 +2,7 @@ import { decodeImage, type Bitmap } from './decodeImage';
 import { findTableCells } from './findTableCells';
 import { flattenLighting } from './flattenLighting';
 import { separateInkLayers } from './inkLayers';
-import type { OcrPage, OcrTask, TextBox } from './ocrPage';
+import type { OcrEngine, OcrPage, TextBox } from './ocrPage';
 import { findPageAngle, readSceneRegions } from './orientation';
 import { readTableCells } from './readTableCells';
 import { enclosePoints, getCorners, getImageRegion, type Region } from './region';
@@ -19,9 +19,7 @@ interface OcrModels {
   recognizeLines: TextRecognizer;
 }
 
-export async function loadOcrEngine(
-  threadCount: number,
-): Promise<(task: OcrTask) => Promise<OcrPage>> {
+export async function loadOcrEngine(threadCount: number): Promise<OcrEngine> {
   const models = {
     detectText: await loadTextDetector(threadCount),
     recognizeLines: await loadTextRecognizer(threadCount),

@@ -25,7 +25,9 @@ export interface OcrPage {
   boxes: TextBox[];
 }
 
-export interface OcrTask {
+export type OcrEngine = (task: OcrTask) => Promise<OcrPage>;
+
+interface OcrTask {
   image: Uint8Array;
   /** In a table all text runs one way, stamps are suppressed and numbers are read twice. */
   isTable: boolean;

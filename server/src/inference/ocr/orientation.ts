@@ -4,8 +4,8 @@ import { turnRegion, type Region } from './region';
 import { computeMedian, computeSum, findMinimum } from './statistics';
 import { cropLine, type TextRecognizer } from './textRecognizer';
 
-const SAMPLE_LINE_COUNT = 8;
-const DECISIVE_ADVANTAGE = 3;
+const SAMPLE_LINE_COUNT = 12;
+const DECISIVE_ADVANTAGE = 8;
 const MAX_SAMPLE_ASPECT_RATIO = 5;
 const MIN_VERTICAL_ASPECT_RATIO = 1.5;
 /** A glyph below this confidence counts against its reading. */
@@ -14,6 +14,13 @@ const NEUTRAL_CONFIDENCE = 0.75;
 export function scoreReading(glyphs: Glyph[]): number {
   const visibleGlyphs = glyphs.filter(({ character }) => character !== ' ');
   return computeSum(visibleGlyphs.map(({ confidence }) => confidence - NEUTRAL_CONFIDENCE));
+}
+
+/** Never negative, so a faint line still beats the empty reading of its upside-down crop. */
+function countLegibleGlyphs(glyphs: Glyph[]): number {
+  return computeSum(
+    glyphs.map(({ character, confidence }) => (character === ' ' ? 0 : confidence ** 3)),
+  );
 }
 
 /** Finds the reading direction: line shapes give its axis, and recognition scores its sign. */
@@ -33,7 +40,7 @@ export async function findPageAngle(
     const [forward, backward] = await recognizeLines(
       [sample, turnRegion(sample, 2)].map((region) => ({ image, region })),
     );
-    forwardAdvantage += scoreReading(forward.glyphs) - scoreReading(backward.glyphs);
+    forwardAdvantage += countLegibleGlyphs(forward.glyphs) - countLegibleGlyphs(backward.glyphs);
     if (Math.abs(forwardAdvantage) >= DECISIVE_ADVANTAGE) break;
   }
   const axisAngle = computeMedian(

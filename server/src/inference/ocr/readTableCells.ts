@@ -53,7 +53,6 @@ export async function readTableCells(
       end - start,
       ...markDisputedGlyphs(box.glyphs.slice(start, end), glyphs),
     );
-    Object.assign(box, { second: glyphs });
   }
   return boxes;
 }

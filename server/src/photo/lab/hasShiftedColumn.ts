@@ -17,13 +17,18 @@ export function hasShiftedColumn(records: RangedRecord[], tokens: LabToken[]): b
   if (rangedRecords.length < 2) return false;
   const [top, bottom] = [rangedRecords[0], rangedRecords[rangedRecords.length - 1]];
   const testNames = selectTokens(tokens, 'name', 'code').filter(
-    ({ text }) => isKnownCode(text) || findTerm(text),
+    ({ text }) => isKnownCode(text) || findTerm(text)?.category === 'lab',
+  );
+
+  const namelessRanges = selectTokens(tokens, 'range').filter(
+    (range) =>
+      !selectTokens(tokens, 'name').some(({ y }) => Math.abs(y - range.y) < range.height / 2),
   );
 
   const hasExtraRange = (record: RangedRecord, direction: number): boolean =>
     selectTokens([...record.tokens, ...record.continuation], 'population').length === 0 &&
     selectTokens(record.tokens, 'range').some((range) =>
-      hasNeighbor(range, selectTokens(tokens, 'range'), direction),
+      hasNeighbor(range, namelessRanges, direction),
     );
   return (
     (hasExtraRange(bottom, 1) && hasNeighbor(top.name, testNames, -1)) ||

@@ -48,16 +48,18 @@ function startsEntry(row: LabToken[], index: number, entry: LabEntry | undefined
   const { kind, text, span } = row[index];
   if (kind === 'label') return text.length > 1 || !entry;
   if (kind === 'name') {
-    // One or two unknown characters inside a row are usually part of a stamp.
+    // A few unknown characters inside a row are usually part of a stamp.
     const hasOwnData = text.length > 1 && selectData(row.slice(index + 1, index + 5)).length > 1;
     return (
       !entry ||
-      text.length > 2 ||
+      text.length > 3 ||
       hasOwnData ||
       findTerm(translateName(span).text)?.category === 'lab'
     );
   }
   if (kind !== 'code' || isLeadingCode(row, index)) return false;
+  if (entry?.name.kind === 'code' && !isKnownCode(entry.name.text) && isKnownCode(text))
+    return true;
   // After a value, Latin letters are more often a misread unit than the next panel's name.
   return !entry || (selectData(entry.tokens).length > 0 && text.length > 1 && isKnownCode(text));
 }
@@ -117,8 +119,14 @@ function attachContinuations(entries: LabEntry[], strayTokens: LabToken[]): LabE
       ranges.some((range) => computeGap(range, name) < 0 && getDistance(range, name) < Infinity),
   );
   const items = entries.filter((entry) => !labelledLines.includes(entry));
+  // A range beside a stray value belongs to a test whose name was not read.
+  const hasOwnValue = (token: LabToken): boolean =>
+    selectTokens(strayTokens, 'number').some(
+      (value) =>
+        Math.abs(value.y - token.y) < token.height / 2 && token.left - value.right > token.height,
+    );
   const references = [
-    ...selectTokens(strayTokens, 'range', 'population'),
+    ...selectTokens(strayTokens, 'range', 'population').filter((token) => !hasOwnValue(token)),
     ...labelledLines.flatMap((line): LabToken[] => [
       { ...line.name, kind: 'population' },
       ...getReferences(line),

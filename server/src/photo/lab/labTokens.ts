@@ -73,7 +73,7 @@ const RULES: TokenRule<LabTokenKind>[] = [
   ],
   [
     'range',
-    createPattern`(?:(?<![^\s(:█])-)?(?<![\d.])${NUMBER}%?${RANGE_SEPARATOR}\+?${NUMBER}(?!\d|\.\d| ?[\-~]+ ?\d)`,
+    createPattern`(?:(?<![^\s(:█])-)?(?<![\d.<>≤≥])${NUMBER}%?${RANGE_SEPARATOR}\+?${NUMBER}(?!\d|\.\d| ?[\-~]+ ?\d)`,
   ],
   ['range', createPattern`[<>≤≥]=?\s?${NUMBER}`],
   ['number', createPattern`(?:(?<![^\s:█])[\-+])?${NUMBER}`],
@@ -85,18 +85,20 @@ const LABEL_PATTERN =
   /姓名|性别|年龄|[床本案历诊院码验编序代卡记]号|时间$(?<!(?:酶|原|凝血|出血)时间)|日期|科[室别]|病[区房人]|医[生师院]|诊断|[标样]本|电话|地址|备注|费别|检验|审核|核对|报告|送检|^项目|项目$|名称|结果|测定值|参考|范围|正常值|单位|提示|方法|仪器|缩写|简称|英文|建议|^[第共页号]$/;
 
 export function tokenizeLabRow(row: TextSpan): LabToken[] {
-  return tokenizeRow(row, RULES)
+  // A lone digit can be a value, so it stays a number until its row is known.
+  const glyphs = row.map((glyph) =>
+    glyph.possibleArrow && /\D/.test(glyph.character)
+      ? { ...glyph, character: glyph.possibleArrow }
+      : glyph,
+  );
+  return tokenizeRow(glyphs, RULES)
     .filter(({ kind }) => kind !== 'ignored')
     .map(refineKind)
     .map(disputeMergedRowNumber);
 }
 
 function refineKind(token: LabToken): LabToken {
-  const { kind, text, span } = token;
-  // A lone 1 can be a value, so it stays a number until its row is known.
-  if (span.length === 1 && span[0].possibleArrow && kind !== 'number') {
-    return { ...token, kind: 'mark', text: span[0].possibleArrow };
-  }
+  const { kind, text } = token;
   if (kind !== 'name') return token;
   if (text === '个') return { ...token, kind: 'mark' };
   return LABEL_PATTERN.test(text) ? { ...token, kind: 'label' } : token;

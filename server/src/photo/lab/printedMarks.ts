@@ -48,7 +48,10 @@ function getMarkPosition(record: RangedRecord): number {
     .length;
 }
 
-/** On a report that marks its other abnormal values, an unmarked one is probably misread. */
+/**
+ * On a report that marks its other abnormal values, an unmarked one is probably misread. If it ends
+ * in 1, that digit may be the mark itself, so less evidence is needed.
+ */
 function findMissingMarks(records: RangedRecord[]): RangedRecord[] {
   const abnormalRecords = records.filter(
     ({ reading }) => (computeLabFlag(reading) ?? 'normal') !== 'normal',
@@ -57,7 +60,7 @@ function findMissingMarks(records: RangedRecord[]): RangedRecord[] {
   const markedCount = abnormalRecords.length - unmarkedRecords.length;
   return markedCount >= Math.max(MIN_MARKED_ROW_COUNT, MIN_MARKED_FRACTION * abnormalRecords.length)
     ? unmarkedRecords
-    : [];
+    : unmarkedRecords.filter(({ reading }) => markedCount > 0 && reading.value.endsWith('1'));
 }
 
 /** An arrow whose direction is illegible still shows that the laboratory marked the row. */

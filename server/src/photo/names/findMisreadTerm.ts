@@ -1,7 +1,7 @@
 import { createKey, findTermByCode, TERMS, type Term } from './glossaryIndex';
 import { isDistinguishing, isKnownMisreading, isOftenOmitted } from './similarCharacters';
 
-const MIN_MATCHING_LENGTH = 3;
+const MIN_GUESSED_LENGTH = 3;
 const MIN_TRUNCATED_LENGTH = 7;
 
 /**
@@ -10,10 +10,10 @@ const MIN_TRUNCATED_LENGTH = 7;
  */
 export function findMisreadTerm(name: string, doubtfulCharacters: string): Term | undefined {
   const key = createKey(name);
-  const doubtfulKey = createKey(doubtfulCharacters);
-  return getUniqueTerm(
-    TERMS.filter((term) => isSubstitution(term.key, key, doubtfulKey) || isOmission(term.key, key)),
+  const terms = TERMS.filter(
+    (term) => listUnexplainedIndexes(term.key, key)?.length === 0 || isOmission(term.key, key),
   );
+  return terms.length > 0 ? getUniqueTerm(terms) : guessTerm(key, createKey(doubtfulCharacters));
 }
 
 /** Finds the one lab test whose name a printer has cut off at the column's edge. */
@@ -44,23 +44,28 @@ function getUniqueTerm(terms: Term[]): Term | undefined {
   return terms.every(({ kk }) => kk === terms[0].kk) ? terms[0] : undefined;
 }
 
-function isSubstitution(printed: string, recognized: string, doubtfulCharacters: string): boolean {
-  if (printed.length !== recognized.length) return false;
-  const differences = Array.from(printed, (expected, index) => [
-    expected,
-    recognized[index],
-  ]).filter(([expected, actual]) => expected !== actual);
-  if (differences.length > printed.length / 2) return false;
-  const guesses = differences.filter(([expected, actual]) => !isKnownMisreading(expected, actual));
-  if (guesses.length === 0) return true;
-  const [[expected, actual]] = guesses;
-  return (
-    guesses.length === 1 &&
-    printed.length - differences.length >= MIN_MATCHING_LENGTH &&
-    doubtfulCharacters.includes(actual) &&
-    !isDistinguishing(expected) &&
-    !isDistinguishing(actual)
+/** Replaces one doubtful character, unless several terms differ from the key in one character. */
+function guessTerm(key: string, doubtfulCharacters: string): Term | undefined {
+  if (key.length < MIN_GUESSED_LENGTH) return undefined;
+  const term = getUniqueTerm(
+    TERMS.filter((candidate) => listUnexplainedIndexes(candidate.key, key)?.length === 1),
   );
+  if (!term) return undefined;
+  const [index] = listUnexplainedIndexes(term.key, key) ?? [];
+  const isSafe =
+    doubtfulCharacters.includes(key[index]) &&
+    ![key[index], term.key[index]].some(isDistinguishing);
+  return isSafe ? term : undefined;
+}
+
+/** The differences that are no known misreading, or null when the keys are not mostly equal. */
+function listUnexplainedIndexes(printed: string, recognized: string): number[] | null {
+  if (printed.length !== recognized.length) return null;
+  const indexes = [...printed].flatMap((character, index) =>
+    character === recognized[index] ? [] : [index],
+  );
+  if (indexes.length > printed.length / 2) return null;
+  return indexes.filter((index) => !isKnownMisreading(printed[index], recognized[index]));
 }
 
 function isOmission(printed: string, recognized: string): boolean {

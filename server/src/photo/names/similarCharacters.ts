@@ -1,8 +1,8 @@
 /** Each string is a printed character, followed by what the recognizer mistakes it for. */
 const MISREADINGS = [
   '白自百曰臼',
-  '血皿曲业',
-  '胞胆跑脆',
+  '血皿曲业面盘',
+  '胞胆跑脆脑',
   '胆胞担',
   '酶梅海晦酷醇',
   '酐肝酥醉酊研',
@@ -27,6 +27,10 @@ const MISREADINGS = [
   '查香杳',
   '疗疔',
   '材村',
+  '料科',
+  '素索案',
+  '板版极',
+  '清请',
   '尿屎',
   '钠纳',
   '钾钟',
@@ -60,5 +64,5 @@ export function isDistinguishing(character: string): boolean {
 
 /** True for the dense characters that the recognizer omits at low resolution. */
 export function isOftenOmitted(character: string): boolean {
-  return '嗜酶酰酯酐胱羟肽醇'.includes(character);
+  return '嗜酶酰酯酐胱羟肽醇胞凝葡'.includes(character);
 }

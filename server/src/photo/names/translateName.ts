@@ -29,7 +29,7 @@ const QUALIFIER_PATTERNS = [
 export function translateName(span: TextSpan): Phrase {
   // The recognizer's alphabet has no γ, and it cannot tell l from I.
   const text = removeSpacing(getText(span))
-    .replace(/(?<![A-Za-z])[YyVv](?=-?谷氨|-GT)/, 'γ')
+    .replace(/(?<![A-Za-z])[YyVv] ?(?=-?谷氨|-GT)/, 'γ')
     .replace(/^C[I1]$/, 'Cl');
   if (!hasChinese(text)) return { text, kk: findTermByCode(text)?.kk ?? text };
   const doubtfulCharacters = getText(

@@ -12,10 +12,7 @@ const MIN_WRAPPED_LENGTH = 6;
 export function joinWrappedNames<Kind extends string>(rows: Token<Kind | 'name'>[][]): void {
   const names = rows.flatMap((row, rowIndex) =>
     row.flatMap((token, index) => {
-      const hasData =
-        index + 1 < row.length &&
-        row[index + 1].kind !== 'name' &&
-        !isNextRowNumber(row, index + 1);
+      const hasData = startsWithData(row.slice(index + 1));
       return token.kind === 'name' ? [{ token, rowIndex, hasData }] : [];
     }),
   );
@@ -40,8 +37,10 @@ export function joinWrappedNames<Kind extends string>(rows: Token<Kind | 'name'>
   }
 }
 
-function isNextRowNumber(row: Token<string>[], index: number): boolean {
-  return /^\d{1,2}$/.test(row[index].text) && row[index + 1]?.kind === 'name';
+function startsWithData(tokens: Token<string>[]): boolean {
+  const [first, second] = tokens.filter(({ kind, text }) => kind !== 'name' || text.length > 1);
+  const isRowNumber = second?.kind === 'name' && /^\d{1,2}$/.test(first.text);
+  return first !== undefined && first.kind !== 'name' && !isRowNumber;
 }
 
 function isDirectlyBelow(upper: Token<string>, lower: Token<string>): boolean {

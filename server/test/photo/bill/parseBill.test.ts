@@ -100,6 +100,7 @@ describe('total', () => {
   it.each([
     ['', null, false],
     ['统筹合计  20.00', null, false],
+    ['统等合计  20.00', null, false],
     ['合计  40.00', 40, false],
     ['合计(大写)  肆拾元整', 40, false],
     ['合计(大写)  叁拾伍元伍角  ￥85.50', 35.5, false],

@@ -26,12 +26,17 @@ describe('translateName', () => {
     expect(translateText(text)).toBe(getGlossaryName(zh));
   });
 
-  it.each(['血清锂?', '问?接胆红素', '戊?肝抗体', '尿?淀粉酶', '头孢克烯', '葡萄糖(服糖后)'])(
-    'matches %s to no other test',
-    (text) => {
-      expect(translateText(text)).toBeNull();
-    },
-  );
+  it.each([
+    '血清锂?',
+    '地?红蛋白',
+    '问?接胆红素',
+    '戊?肝抗体',
+    '尿?淀粉酶',
+    '头孢克烯',
+    '葡萄糖(服糖后)',
+  ])('matches %s to no other test', (text) => {
+    expect(translateText(text)).toBeNull();
+  });
 
   it('copies a code that names several tests', () => {
     expect(translateText('PCT')).toBe('PCT');
