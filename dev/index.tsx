@@ -16,6 +16,15 @@ const isBrowser = Platform.OS === 'web';
 const hostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `http://${hostname}:3000`;
 
+// In a browser, expo-audio leaves play() unhandled, and it rejects when a clip is stopped at once.
+function ignoreInterruptedPlayback(event: PromiseRejectionEvent): void {
+  if (!/^AbortError: The play\(\) request/.test(String(event.reason))) return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
+if (isBrowser) addEventListener('unhandledrejection', ignoreInterruptedPlayback, { capture: true });
+
 registerApp(
   createExpoAdapters(serverUrl, isBrowser ? browserFileStore : expoFileStore),
   <ServerBanner serverUrl={serverUrl} />,

@@ -29,7 +29,7 @@ export const CREDIT_GROUPS: {
       },
       { name: 'cnchar', author: 'theajack', licence: 'MIT' },
       { name: 'OpenCC', author: 'Carbo Kuo and contributors', licence: 'Apache-2.0' },
-      { name: 'Rime Wubi', author: 'Rime developers', licence: 'LGPL-3.0' },
+      { name: 'Rime Wubi', author: 'Gong Chen, Yu Yuwei', licence: 'LGPL-3.0' },
       { name: 'pinyin-pro', author: 'zh-lx', licence: 'MIT' },
       { name: 'KazNERD', author: 'ISSAI', licence: 'CC BY 4.0' },
       { name: 'Common Voice', author: 'Mozilla and contributors', licence: 'CC0' },
@@ -39,7 +39,7 @@ export const CREDIT_GROUPS: {
     id: 'recordings',
     credits: [
       { name: 'gcin-voice (A)', author: 'Edward Der-Hua Liu', licence: 'LGPL-3.0' },
-      { name: 'gcin-voice (B)', author: 'ChionMeilin', licence: 'CC BY 3.0' },
+      { name: 'gcin-voice (B)', author: 'ChionMeilin, voiced by Chu Lo', licence: 'CC BY 3.0' },
       { name: 'eSpeak NG', author: 'eSpeak NG contributors', licence: 'GPL-3.0-or-later' },
     ],
   },

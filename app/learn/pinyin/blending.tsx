@@ -1,0 +1,1 @@
+export { BlendingScreen as default } from '@/screens/pinyin/blending/BlendingScreen';

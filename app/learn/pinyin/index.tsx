@@ -1,0 +1,1 @@
+export { PinyinScreen as default } from '@/screens/pinyin/PinyinScreen';

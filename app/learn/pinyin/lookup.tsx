@@ -1,0 +1,1 @@
+export { LookupScreen as default } from '@/screens/pinyin/LookupScreen';

@@ -1,0 +1,1 @@
+export { TableScreen as default } from '@/screens/pinyin/tables/TableScreen';

@@ -1,0 +1,1 @@
+export { TextbookPageScreen as default } from '@/screens/pinyin/textbook/TextbookPageScreen';

@@ -1,0 +1,1 @@
+export { TextbookScreen as default } from '@/screens/pinyin/textbook/TextbookScreen';

@@ -1,0 +1,41 @@
+import type { Catalogue } from '../catalogue';
+
+export const characters = {
+  title: { en: 'Characters', zh: '汉字', kk: 'Иероглифтер' },
+  detailTitle: { en: 'Character', zh: '汉字', kk: 'Иероглиф' },
+  searchHint: {
+    en: 'Character, pinyin or meaning',
+    zh: '汉字、拼音或词义',
+    kk: 'Пиньинь не мағына',
+  },
+  count: {
+    en: { one: '{{total}} character', other: '{{total}} characters' },
+    zh: '{{total}} 个汉字',
+    kk: '{{total}} иероглиф',
+  },
+  missing: {
+    en: 'This character is not in the list',
+    zh: '字表里没有这个字',
+    kk: 'Бұл иероглиф тізімде жоқ',
+  },
+  showAll: { en: 'Show all characters', zh: '查看全部汉字', kk: 'Барлығын көрсету' },
+  replay: { en: 'Replay strokes', zh: '重播笔顺', kk: 'Қайта жазу' },
+  nextStroke: { en: 'Next stroke', zh: '下一笔', kk: 'Келесі сызық' },
+  stroke: { en: 'Stroke {{number}}', zh: '第 {{number}} 笔', kk: '{{number}}-сызық' },
+  previous: { en: 'Previous character', zh: '上一个字', kk: 'Алдыңғы иероглиф' },
+  next: { en: 'Next character', zh: '下一个字', kk: 'Келесі иероглиф' },
+  radical: { en: 'Radical', zh: '部首', kk: 'Түбірі' },
+  strokeCount: { en: 'Strokes', zh: '笔画', kk: 'Сызық саны' },
+  structure: { en: 'Structure', zh: '结构', kk: 'Құрылымы' },
+  traditional: { en: 'Traditional form', zh: '繁体', kk: 'Дәстүрлі жазылуы' },
+  wubi: { en: 'Wubi code', zh: '五笔', kk: 'Wubi коды' },
+  exampleWords: { en: 'Example words', zh: '组词', kk: 'Мысал сөздер' },
+  'structure-single': { en: 'One part', zh: '独体', kk: 'Тұтас' },
+  'structure-leftRight': { en: 'Left, right', zh: '左右', kk: 'Сол, оң' },
+  'structure-leftMiddleRight': { en: 'Left, middle, right', zh: '左中右', kk: 'Сол, орта, оң' },
+  'structure-topBottom': { en: 'Top, bottom', zh: '上下', kk: 'Үсті, асты' },
+  'structure-topMiddleBottom': { en: 'Top, middle, bottom', zh: '上中下', kk: 'Үсті, орта, асты' },
+  'structure-halfEnclosed': { en: 'Half enclosed', zh: '半包围', kk: 'Жартылай қоршалған' },
+  'structure-enclosed': { en: 'Enclosed', zh: '全包围', kk: 'Толық қоршалған' },
+  'structure-triangle': { en: 'Triangle', zh: '品字形', kk: 'Үшбұрыш' },
+} satisfies Catalogue;
