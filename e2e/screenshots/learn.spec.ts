@@ -59,6 +59,11 @@ test('The alphabets', async ({ app, page }) => {
   await app.captureScreen('alphabet');
   await app.getControl(app.kazakhScript === 'kk-Arab' ? 'ءا' : 'Щщ').click();
   await app.captureScreen('alphabet-letter');
+  await app.pressControl('speech.startRecording');
+  await app.captureScreen('alphabet-recording');
+  await app.pressControl('speech.finishRecording');
+  await app.getControl(app.t('alphabet.playRecording')).waitFor();
+  await app.captureScreen('alphabet-recorded');
   await app.denyMicrophone();
   await app.pressControl('speech.startRecording');
   await app.captureScreen('alphabet-denied');
@@ -73,4 +78,7 @@ test('The alphabets', async ({ app, page }) => {
   await app.captureScreen('kids');
   await app.pressControl('alphabet.medial');
   await app.captureScreen('kids-medial');
+  for (let index = 0; index < 3; index++) await app.pressControl('alphabet.nextLetter');
+  await app.pressControl('alphabet.final');
+  await app.captureScreen('kids-no-example');
 });

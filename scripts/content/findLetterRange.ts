@@ -1,6 +1,7 @@
 import { convertCyrillicToSkeleton, HAMZA } from '@tildes/domain/script/skeleton';
 import { convertWordToArabic } from '@tildes/domain/script/wordToArabic';
 import {
+  joinsNextLetter,
   shapeLetter,
   splitAtLetter,
   type LetterForm,
@@ -23,7 +24,9 @@ export function findLetterRange(
   return ranges.find(([start, end]) => {
     const position = start === 0 ? 'initial' : end === kkArab.length ? 'final' : 'medial';
     const [, shape] = splitAtLetter(kkArab, [start, end]);
-    if (form === 'isolated') return [glyph, glyph.replace(HAMZA, '')].includes(shape);
+    // A joining vowel stands alone only at the end of a word, where it has no hamza.
+    if (form === 'isolated')
+      return shape === (joinsNextLetter(glyph) ? glyph.replace(HAMZA, '') : glyph);
     return form === position && shape === shapeLetter(glyph, form);
   });
 }

@@ -1,7 +1,7 @@
 import { isKazakh } from '@tildes/domain/languages';
 import { findSentenceWords } from '@tildes/domain/study/sentenceWords';
 import type { Word } from '@tildes/domain/study/word';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { loadWords } from '@/content/words';
@@ -36,7 +36,12 @@ function findEntryWords(entry: SavedTranslation, backTranslation: string): Word[
 export function WordTiles({ entry, backTranslation = '' }: WordTilesProps): ReactNode {
   const styles = useStyles();
   const lessonScript = useSettings(selectKazakhScript);
-  const words = useMemo(() => findEntryWords(entry, backTranslation), [entry, backTranslation]);
+  // Loading the word bank must not delay the first paint of the translation.
+  const isPainted = useDeferredValue(true, false);
+  const words = useMemo(
+    () => (isPainted ? findEntryWords(entry, backTranslation) : []),
+    [isPainted, entry, backTranslation],
+  );
   const script = [entry.sourceLang, entry.targetLang].find(isKazakh) ?? lessonScript;
 
   if (words.length === 0) return null;
@@ -62,7 +67,7 @@ export function WordTiles({ entry, backTranslation = '' }: WordTilesProps): Reac
 const useStyles = createStyleHook((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    minWidth: 84,
+    flexGrow: 1,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 6,

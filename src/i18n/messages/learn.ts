@@ -15,7 +15,7 @@ export const learn = {
   letterCount: { en: '{{count}} letters', zh: '{{count}} 个字母', kk: '{{count}} әріп' },
   kidsCaption: { en: 'Letter shapes', zh: '看图认字形', kk: 'Әріп пішіндері' },
   wordBankCaption: { en: '5,000+ words', zh: '5000 多个词', kk: '5000+ сөз' },
-  pinyinCaption: { en: 'Sounds, tones', zh: '声母、韵母、声调', kk: 'Дыбыс пен тон' },
+  pinyinCaption: { en: 'Sounds, tones', zh: '发音与声调', kk: 'Дыбыс пен тон' },
   charactersCaption: { en: 'Stroke order', zh: '笔顺与字义', kk: 'Жазылу реті' },
   dialoguesCaption: {
     en: 'Greeting, shopping, hospital…',

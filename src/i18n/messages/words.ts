@@ -52,7 +52,7 @@ export const words = {
     kk: 'Бәрін қайталап шықтыңыз',
   },
   restart: { en: 'Start over', zh: '再背一遍', kk: 'Қайта бастау' },
-  kazakhFirst: { en: 'Kazakh first', zh: '先看哈语', kk: 'Қазақшадан' },
-  chineseFirst: { en: 'Chinese first', zh: '先看汉语', kk: 'Қытайшадан' },
-  autoPlay: { en: 'Auto-play', zh: '自动播放', kk: 'Өзі ойнатсын' },
+  kazakhFirst: { en: 'Kazakh first', zh: '先看哈语', kk: 'Қазақша' },
+  chineseFirst: { en: 'Chinese first', zh: '先看汉语', kk: 'Қытайша' },
+  autoPlay: { en: 'Auto-play', zh: '自动播放', kk: 'Автоойнату' },
 } satisfies Catalogue;

@@ -1,8 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { usePlayback } from '@/components/audio/usePlayback';
-import type { PlaybackOutcome } from '@/services/audio/audioSession';
 import type { Sound } from '@/services/audio/sounds';
 
 interface AutoPlayerProps {
@@ -12,21 +11,22 @@ interface AutoPlayerProps {
   onInterrupt: () => void;
 }
 
-/** Plays sounds once on mounting, and keeps the screen awake. */
-export function AutoPlayer({ getSounds, onFinish, onInterrupt }: AutoPlayerProps): ReactNode {
+/** Plays sounds once and keeps the screen awake. It reads its props on mounting, so give it a key. */
+export function AutoPlayer(props: AutoPlayerProps): ReactNode {
   useKeepAwake();
   const { playSounds } = usePlayback();
-  const startPlayback = useEffectEvent(() => playSounds(getSounds()));
-  const reportOutcome = useEffectEvent((outcome: PlaybackOutcome) =>
-    outcome === 'finished' ? onFinish() : onInterrupt(),
-  );
+  const [{ getSounds, onFinish, onInterrupt }] = useState(props);
 
   useEffect(() => {
     let isMounted = true;
-    void startPlayback().then((outcome) => isMounted && reportOutcome(outcome));
+    void playSounds(getSounds()).then((outcome) => {
+      if (!isMounted) return;
+      if (outcome === 'finished') onFinish();
+      else onInterrupt();
+    });
     return () => {
       isMounted = false;
     };
-  }, []);
+  }, [playSounds, getSounds, onFinish, onInterrupt]);
   return null;
 }

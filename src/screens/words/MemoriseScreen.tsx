@@ -15,6 +15,7 @@ import { loadWords } from '@/content/words';
 import { useI18n } from '@/i18n/useI18n';
 import { useRecords } from '@/storage/recordRepository';
 import { wordProgressRepository } from '@/storage/study';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import { AutoPlayer } from './AutoPlayer';
@@ -74,7 +75,7 @@ function MemoriseSession({ words }: { words: Word[] }): ReactNode {
         />
       }
     >
-      <Row>
+      <Row style={layoutStyles.wrap}>
         <Chip
           icon="swap-vertical"
           label={t(isChineseFirst ? 'words.chineseFirst' : 'words.kazakhFirst')}
@@ -121,5 +122,5 @@ export function MemoriseScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  option: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -42,7 +42,7 @@ export function WordScreen(): ReactNode {
               key={char}
               label={char}
               language="zh"
-              trailingIcon="chevron-forward"
+
               onPress={() =>
                 router.push({ pathname: '/learn/characters/[char]', params: { char } })
               }
