@@ -62,7 +62,6 @@ export const photoResponseSchema = z
 
 export type PhotoMode = z.infer<typeof photoFieldSchema>['mode'];
 export type PhotoBox = z.infer<typeof boxSchema>;
-export type PhotoLine = z.infer<typeof lineSchema>;
 export type LabRow = z.infer<typeof labRowSchema>;
 export type BillRow = z.infer<typeof billRowSchema>;
 export type PhotoResponse = z.infer<typeof photoResponseSchema>;

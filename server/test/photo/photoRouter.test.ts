@@ -49,6 +49,11 @@ it("copies the patient's name instead of translating it", async () => {
   expect(lines[0].kk).toBe('аты-жөні: 王明远 жынысы ер');
 });
 
+it('writes capital numerals as digits', async () => {
+  const { lines } = await readPage('合计(大写)伍元贰角', 'bill');
+  expect(lines[0].kk).toBe('барлығы (жазумен) ¥5.20');
+});
+
 it('returns the sum as the total of a bill that prints none', async () => {
   expect(await readPage('挂号费  10\n西药费  25.5', 'bill')).toMatchObject({
     total: 35.5,

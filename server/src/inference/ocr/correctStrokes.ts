@@ -10,6 +10,7 @@ const MIN_HEIGHT_RATIO = 1.16;
 const MAX_STROKE_ASPECT_RATIO = 0.62;
 const MIN_LONE_GLYPH_CONFIDENCE = 0.9;
 const MIN_DASH_ASPECT_RATIO = 1.7;
+const MIN_ARROW_HEIGHT_FRACTION = 0.45;
 const MIN_RULE_HEIGHT_FRACTION = 0.95;
 // These lengths are in digit heights.
 const MIN_STROKE_GAP = 0.3;
@@ -19,7 +20,8 @@ const DIGIT_PITCH = { min: 0.5, max: 1.1 };
 export function correctStrokes(glyphs: Glyph[], crop: Crop, region: Region): Glyph[] {
   if (glyphs.length > 1 && !glyphs.some(isDigit)) return glyphs;
   const blobs = measureBlobs(crop, region);
-  if (blobs.length === 1 && glyphs.length <= 1) return correctLoneGlyph(glyphs, blobs[0]);
+  if (blobs.length === 1 && glyphs.length <= 1)
+    return correctLoneGlyph(glyphs, blobs[0], region.height);
 
   const glyphBlobs = glyphs.map((glyph) =>
     findMinimum(blobs, (blob) => Math.abs(blob.offset - glyph.offset) - blob.width / 2),
@@ -75,10 +77,12 @@ function findDigitsBesideUnreadInk(glyphs: Glyph[], blobs: Blob[], digitHeight: 
   return digitBlobs.filter(isNearDigit).length > digits.length ? digits : [];
 }
 
-function correctLoneGlyph(glyphs: Glyph[], blob: Blob): Glyph[] {
+function correctLoneGlyph(glyphs: Glyph[], blob: Blob, lineHeight: number): Glyph[] {
   const shapeGlyph = { offset: blob.offset, confidence: 1, isDisputed: false };
   if (blob.width >= MIN_DASH_ASPECT_RATIO * blob.height) return [{ ...shapeGlyph, character: '-' }];
-  if (!isStroke(blob) || !blob.arrow) return glyphs;
+  if (!isStroke(blob) || !blob.arrow || blob.height < MIN_ARROW_HEIGHT_FRACTION * lineHeight)
+    return glyphs;
+  if (glyphs.length === 0) return [{ ...shapeGlyph, character: '|', possibleArrow: blob.arrow }];
   return glyphs.map((glyph) =>
     STROKE_CHARACTER.test(glyph.character) || glyph.confidence < MIN_LONE_GLYPH_CONFIDENCE
       ? { ...glyph, possibleArrow: blob.arrow }

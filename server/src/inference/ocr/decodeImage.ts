@@ -4,7 +4,7 @@ import { ServiceError } from '../../serviceError';
 /** Admits the 8192 × 6144 output of a 50 megapixel camera. */
 const MAX_INPUT_PIXELS = 52_000_000;
 const MAX_INPUT_SIDE = 20_000;
-const MAX_DECODED_PIXELS = 2400 * 1800;
+const MAX_DECODED_PIXELS = 2000 * 1500;
 
 /** Interleaved 8-bit RGB, or 8-bit grey. */
 export interface Bitmap {

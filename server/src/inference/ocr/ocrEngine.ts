@@ -5,12 +5,12 @@ import { separateInkLayers } from './inkLayers';
 import type { OcrEngine, OcrPage, TextBox } from './ocrPage';
 import { findPageAngle, readSceneRegions } from './orientation';
 import { readTableCells } from './readTableCells';
-import { enclosePoints, getCorners, getImageRegion, type Region } from './region';
+import { enclosePoints, getCorners, getImageRegion, turnRegion, type Region } from './region';
 import { computeMean } from './statistics';
 import { loadTextDetector, type TextDetector } from './textDetector';
 import { loadTextRecognizer, type TextRecognizer } from './textRecognizer';
 
-/** Radians. A page turned further is detected again upright, where cells separate better. */
+/** A page whose lines are steeper than this sine is detected again upright, where cells separate better. */
 const MAX_DETECTION_TILT = 0.2;
 const MIN_BOX_CONFIDENCE = 0.5;
 
@@ -52,7 +52,10 @@ async function detectUprightText(
   const imageFrame = getImageRegion(image);
   const regions = await detectText(image, imageFrame);
   const angle = await findPageAngle(image, regions, recognizeLines);
-  if (Math.abs(angle) <= MAX_DETECTION_TILT) return { regions, angle };
+  if (Math.abs(Math.sin(angle)) <= MAX_DETECTION_TILT) {
+    const quarterTurnCount = Math.cos(angle) > 0 ? 0 : 2;
+    return { regions: regions.map((region) => turnRegion(region, quarterTurnCount)), angle };
+  }
   const frame = enclosePoints(getCorners(imageFrame), angle);
   return { regions: await detectText(image, frame), angle };
 }

@@ -2,7 +2,7 @@ import type { Bitmap } from './decodeImage';
 import type { Glyph, TextBox } from './ocrPage';
 import { turnRegion, type Region } from './region';
 import { computeMedian, computeSum, findMinimum } from './statistics';
-import { cropLine, type TextRecognizer } from './textRecognizer';
+import type { TextRecognizer } from './textRecognizer';
 
 const SAMPLE_LINE_COUNT = 12;
 const DECISIVE_ADVANTAGE = 8;

@@ -10,8 +10,9 @@ import { cropLine, type LineRequest, type TextRecognizer } from './textRecognize
 
 /** The second crop has another scale and aspect ratio, so the model's frames fall differently. */
 const SECOND_CROP = { heightFactor: 1.15, stretch: 1.2 };
-/** Dates, times and serial numbers, which are never a value or an amount. */
-const IDENTIFIER_PATTERN = /20\d\d[-./年]\d\d?[-./月]\d\d?[\d\s:：]*|^\D*\d{9,}$/g;
+/** Dates, serial numbers, row numbers and the unit 10^9/L, which are never a value or an amount. */
+const IDENTIFIER_PATTERN =
+  /20\d\d[-./年]\d\d?[-./月]\d\d?[\d\s:：]*|^\D*\d{9,}$|^\d\d? ?(?=\p{sc=Han}{3})|(?<![\d.])10\D?(?:9|12)\/\D*\d?\d?(?![\d.~-])/gu;
 const CONTEXT_GLYPH_COUNT = 2;
 
 /** A request to read the glyphs of `box` from `start` up to `end` again. */

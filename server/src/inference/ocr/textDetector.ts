@@ -6,7 +6,7 @@ import { getRegionPoint, type Region } from './region';
 import { extractTextRegions } from './textRegions';
 
 /** Time and peak memory grow linearly with the input area. */
-const MAX_INPUT_PIXELS = 1280 * 960;
+const MAX_INPUT_PIXELS = 1184 * 896;
 const MIN_INPUT_PIXELS = 800 * 600;
 const MAX_ENLARGEMENT = 2;
 const SIDE_MULTIPLE = 32;

@@ -10,7 +10,7 @@ import type { Region } from './region';
 
 const INPUT_HEIGHT = 48;
 const MAX_INPUT_WIDTH = 2400;
-const MAX_BATCH_WIDTH = 1200;
+const MAX_BATCH_WIDTH = 960;
 const MAX_BATCH_WIDTH_RATIO = 1.12;
 const FRAME_WIDTH = 8;
 /** Slightly condensed text is read no worse, and faster. */

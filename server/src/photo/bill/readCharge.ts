@@ -19,7 +19,7 @@ export const AMOUNT_RULES = ['heading', 'last', 'largest'] as const;
 type AmountRule = (typeof AMOUNT_RULES)[number];
 
 /** Unlike a printed amount, a unit price can have four decimals, and a comma is read as a point. */
-export function parseNumber({ text }: BillToken): number {
+function parseNumber({ text }: BillToken): number {
   return Number(text.replace(/[¥,]|\.(?=.*\.)/g, ''));
 }
 

@@ -1,5 +1,5 @@
 import { computeLabFlag } from '@tildes/domain/lab/labFlag';
-import { parseLabValue, parseReferenceRange } from '@tildes/domain/lab/referenceRange';
+import { parseReferenceRange } from '@tildes/domain/lab/referenceRange';
 import { computeGap, isDisputed } from '../layout/textSpan';
 import { findTermByCode } from '../names/glossaryIndex';
 import { listAlternativeReadings } from './alternativeReadings';
@@ -49,33 +49,36 @@ function hasDoubtfulElement({ name, tokens }: RangedRecord): boolean {
   );
 }
 
-function isIllegible({
-  value,
-  range,
-  tokens,
-  reading,
-  continuation,
-  isInValueColumn,
-}: RangedRecord): boolean {
-  if (!value || !isInValueColumn) return true;
-  const readTokens = [value, ...range.tokens];
-  if (readTokens.some(({ text }) => /(?<![\d.])0\d/.test(text))) return true;
+function isIllegible(record: RangedRecord): boolean {
+  const { value, range, reading, continuation, isInValueColumn } = record;
+  if (!value || !isInValueColumn || /\.\d+\./.test(reading.value)) return true;
+  if ([value, ...range.tokens].some(({ text }) => /(?<![\d.Ee+])0\d/.test(text))) return true;
   if (value.kind !== 'number') return false;
-  const hasOneRange = range.tokens.length === 1 && range.tokens[0].kind !== 'qualitative';
-  const isFragment = (token: LabToken): boolean =>
-    !readTokens.includes(token) &&
-    !token.span[0].possibleArrow &&
-    (MISREAD_UNIT.test(token.text) ? [value] : readTokens).some(
-      (other) => computeGap(token, other) < MIN_NUMBER_GAP,
+  if (hasSplitNumber(record, value) || endsInUnitLetter(record, value)) return true;
+  if (range.tokens.length !== 1 || range.tokens[0].kind === 'qualitative') return false;
+  const isOffRow =
+    continuation.length === 0 && Math.abs(range.tokens[0].y - value.y) > MAX_ROW_OFFSET;
+  return isOffRow || parseReferenceRange(range.text) === null;
+}
+
+/** Digits close to the value or the range may be part of it, unless both limits have equal decimals. */
+function hasSplitNumber({ range, tokens }: RangedRecord, value: LabToken): boolean {
+  const [minDecimals, maxDecimals] = range.text.match(/\.\d+/g) ?? [];
+  const isRangeComplete = maxDecimals !== undefined && maxDecimals.length === minDecimals?.length;
+  const readTokens = [value, ...range.tokens];
+  return selectTokens(tokens, 'number')
+    .filter((token) => !readTokens.includes(token) && !token.span[0].possibleArrow)
+    .some((token) =>
+      (isRangeComplete || MISREAD_UNIT.test(token.text) ? [value] : readTokens).some(
+        (other) => computeGap(token, other) < MIN_NUMBER_GAP,
+      ),
     );
-  return (
-    parseLabValue(reading.value) === null ||
-    (hasOneRange && parseReferenceRange(range.text) === null) ||
-    (hasOneRange &&
-      continuation.length === 0 &&
-      Math.abs(range.tokens[0].y - value.y) > MAX_ROW_OFFSET) ||
-    selectTokens(tokens, 'number').some(isFragment)
-  );
+}
+
+/** 44.1IU/ml is read as 44.11U/ml. */
+function endsInUnitLetter({ tokens }: RangedRecord, value: LabToken): boolean {
+  const unit = selectTokens(tokens, 'unit').find((token) => computeGap(token, value) <= 0);
+  return /\d1$/.test(value.text) && unit?.text[0] === 'U';
 }
 
 /** True when a likely misreading that both passes could share would change the flag. */

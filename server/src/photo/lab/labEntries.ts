@@ -1,7 +1,7 @@
 import { findMinimum } from '../../inference/ocr/statistics';
 import { computeGap } from '../layout/textSpan';
 import { findTerm, isKnownCode } from '../names/glossaryIndex';
-import { translateName } from '../names/translateName';
+import { findExactName, translateName } from '../names/translateName';
 import { selectTokens, type LabToken } from './labTokens';
 
 /** Line heights. */
@@ -49,7 +49,12 @@ function startsEntry(row: LabToken[], index: number, entry: LabEntry | undefined
   if (kind === 'label') return text.length > 1 || !entry;
   if (kind === 'name') {
     // A few unknown characters inside a row are usually part of a stamp.
-    const hasOwnData = text.length > 1 && selectData(row.slice(index + 1, index + 5)).length > 1;
+    const isAwaitingValue =
+      entry?.name.kind === 'name' &&
+      selectData(entry.tokens).length === 0 &&
+      findExactName(entry.name.text) !== undefined;
+    const hasOwnData =
+      !isAwaitingValue && text.length > 1 && selectData(row.slice(index + 1, index + 5)).length > 1;
     return (
       !entry ||
       text.length > 3 ||

@@ -39,6 +39,8 @@ const RULES: TokenRule<LabTokenKind>[] = [
   ['ignored', DATE_PATTERN],
   ['population', createPattern`(?:[<>≤≥]|\d+[\-~])?\d+ ?(?:岁|个月|周|天)(?:以[上下])?`],
   ['unit', createPattern`${POWER_UNIT}`],
+  // Viral loads are kept whole, as text, so that no mantissa is compared with a limit.
+  ['qualitative', createPattern`[<>]?\d(?:\.\d+)? ?(?:[Ee][\-+]?|[x×*]10\^?)\d+`],
   [
     'unit',
     createPattern`(?<![A-GI-KM-Za-z])(?:${UNIT_NUMERATOR}|(?<![\hA-Za-z])) ?/ ?(?:${UNIT_DENOMINATOR})(?![a-z])`,
@@ -60,7 +62,7 @@ const RULES: TokenRule<LabTokenKind>[] = [
   ],
   [
     'unit',
-    createPattern`(?<![A-Za-z\-])(?:f${LITER}|FL|[Pp]g|[Ss](?:ec)?|mmHg|kPa|COI)(?![A-Za-z\-])`,
+    createPattern`(?<![A-Za-z\-])(?:f${LITER}|FL|[Pp]g|[Ss](?:ec)?|mmHg|m[Pp]a[.·]?[Ss]|kPa|COI)(?![A-Za-z\-])`,
   ],
   ['mark', createPattern`(?<![A-Za-z/\-])(?:HH?|LL?)(?![A-Za-z/\-])`],
   [

@@ -2,6 +2,8 @@ import { computeLabFlag, type LabFlag } from '@tildes/domain/lab/labFlag';
 import type { LabToken } from './labTokens';
 import type { RangedRecord } from './selectRange';
 
+/** Line heights. */
+const MARK_COLUMN_TOLERANCE = 2.5;
 const MIN_MARKED_ROW_COUNT = 3;
 const MIN_MARKED_FRACTION = 0.8;
 
@@ -13,12 +15,8 @@ export function findMarkConflicts(records: RangedRecord[]): RangedRecord[] {
   const agreeingRecords = markedRecords.filter(
     (record) => getPrintedFlag(record) === computeLabFlag(record.reading),
   );
-  // A stroke that is not where this report prints its marks is a rule or the edge of the paper.
-  const markPositions = agreeingRecords.map(getMarkPosition);
   const contradictions = markedRecords.filter(
-    (record) =>
-      !agreeingRecords.includes(record) &&
-      (markPositions.length === 0 || markPositions.includes(getMarkPosition(record))),
+    (record) => !agreeingRecords.includes(record) && isInMarkColumn(record, agreeingRecords),
   );
   // When most marks contradict their rows, the columns were joined one row apart.
   if (contradictions.length >= Math.max(MIN_MARKED_ROW_COUNT, agreeingRecords.length))
@@ -41,11 +39,20 @@ function readMark({ kind, text, span }: LabToken): LabFlag | undefined {
   return /[↓L低]/.test(mark) ? 'low' : undefined;
 }
 
-/** Counts which of the value and the range precede the mark. */
-function getMarkPosition(record: RangedRecord): number {
-  const markLeft = findMark(record)?.left ?? -Infinity;
-  return [record.value, record.range.tokens[0]].filter((token) => token && token.left < markLeft)
-    .length;
+/** A stroke that is not where this report prints its marks is a rule or the edge of the paper. */
+function isInMarkColumn(record: RangedRecord, agreeingRecords: RangedRecord[]): boolean {
+  const getOffset = (row: RangedRecord): number =>
+    (findMark(row)?.left ?? 0) - (row.value?.left ?? 0);
+  if (agreeingRecords.length > 0) {
+    return agreeingRecords.some(
+      (other) => Math.abs(getOffset(other) - getOffset(record)) < MARK_COLUMN_TOLERANCE,
+    );
+  }
+  const mark = findMark(record);
+  if (!mark?.span[0].possibleArrow) return true;
+  return record.tokens.some(
+    (token) => token !== mark && mark.left - token.right < MARK_COLUMN_TOLERANCE,
+  );
 }
 
 /**

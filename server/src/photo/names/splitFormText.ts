@@ -1,3 +1,5 @@
+import { formatFen } from '@tildes/domain/bill/amount';
+import { parseCapitalAmount } from '../bill/capitalAmount';
 import { hasChinese } from '../layout/textSpan';
 import { findExactName, type Phrase } from './translateName';
 
@@ -6,7 +8,7 @@ const PERSON_LABEL =
 const PERSON_FIELD_PATTERN = new RegExp(`^(${PERSON_LABEL})[:：]?$`);
 /** Labels that are often printed with no colon before their value. */
 const LEADING_LABEL_PATTERN = new RegExp(
-  `(?<=^|\\s)(${PERSON_LABEL}|性别|年龄|科室|[标样]本(?:类型|状态)|临床诊断)(?![:：])`,
+  `(?<=^|\\s)(${PERSON_LABEL}|性别|年龄|科室|[标样]本(?:类型|状态)|临床诊断|(?:金额)?合计 ?[(（]大写[)）])(?![:：])`,
   'g',
 );
 
@@ -22,7 +24,7 @@ export function splitFormText(text: string): Phrase[] {
     .filter(Boolean);
   return fields.flatMap((field, index) => {
     const [, word, colon] = /^(.*?)([:：]?)$/s.exec(field) ?? [];
-    const phrase = findExactName(word);
+    const phrase = findExactName(word) ?? convertCapitalAmount(word);
     const isPersonName =
       !colon &&
       PERSON_FIELD_PATTERN.test(fields[index - 1] ?? '') &&
@@ -31,4 +33,11 @@ export function splitFormText(text: string): Phrase[] {
       return { text: field, kk: field };
     return [phrase ?? { text: word, kk: null }, ...(colon ? [{ text: colon, kk: ':' }] : [])];
   });
+}
+
+/** The model cannot read capital numerals, so they become digits, or stay as they are if misread. */
+function convertCapitalAmount(text: string): Phrase | undefined {
+  const fen = parseCapitalAmount(text);
+  if (fen !== null) return { text, kk: `¥${formatFen(fen)}` };
+  return /[壹贰叁肆伍陆柒捌玖][拾佰仟万元圆角]/.test(text) ? { text, kk: text } : undefined;
 }

@@ -15,7 +15,7 @@ it('applies the EXIF orientation', async () => {
 
 it('shrinks a 12 megapixel photo', async () => {
   const { width, height } = await decodeImage(await createImage(4000, 3000).jpeg().toBuffer());
-  expect([width, height]).toEqual([2400, 1800]);
+  expect([width, height]).toEqual([2000, 1500]);
 });
 
 it('decodes transparent grey as white RGB', async () => {
