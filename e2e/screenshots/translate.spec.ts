@@ -29,7 +29,7 @@ test('Translate, from speech to a result', async ({ app, page }) => {
   await expect(page.getByText(/0:0[4-9] \/ 1:00/)).toBeVisible();
   await app.captureScreen('translate-recording');
   await app.pressControl('speech.finishRecording');
-  await app.pressControl('common.addFavourite');
+  await page.getByText('diàn').waitFor();
   await app.pressControl('common.clear');
   await app.captureScreen('translate-result');
   await app.pressControl('translate.showFullScreen');

@@ -8,6 +8,7 @@ import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface NoticeProps {
   message: string;
@@ -27,14 +28,15 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const backgroundColor = useColors()[`${color}Tint`];
+  const isSmall = useIsShortWindow() || isCompact;
   return (
-    <View style={[styles.notice, isCompact && styles.compact, { backgroundColor }]}>
+    <View style={[styles.notice, isSmall && styles.compact, { backgroundColor }]}>
       <Row gap={10}>
         <Icon name={icon} color={color} />
         <AppText
           role="alert"
           aria-live="polite"
-          variant={isCompact ? 'caption' : 'label'}
+          variant={isSmall ? 'caption' : 'label'}
           weight="500"
           color={color}
           style={layoutStyles.fill}

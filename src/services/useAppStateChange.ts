@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 /** Calls `listener` each time the app enters `targetState`. */
@@ -6,11 +6,10 @@ export function useAppStateChange(
   targetState: 'active' | 'background',
   listener: () => void,
 ): void {
-  const notifyListener = useEffectEvent(listener);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === targetState) notifyListener();
+      if (state === targetState) listener();
     });
     return () => subscription.remove();
-  }, [targetState]);
+  }, [targetState, listener]);
 }

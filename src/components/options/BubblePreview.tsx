@@ -17,6 +17,7 @@ export function BubblePreview(): ReactNode {
         resultText: '你好',
         pinyin: 'nǐ hǎo',
         mode: 'text',
+        isUnverified: false,
       }}
     />
   );

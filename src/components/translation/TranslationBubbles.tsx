@@ -1,34 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HistoryEntry } from '@/storage/history';
+import type { SavedTranslation } from '@/storage/history';
 import { useSettings } from '@/storage/settings';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
+import { useIsShortWindow } from '../useIsShortWindow';
 import { ResultBubble } from './ResultBubble';
 import { ResultText } from './ResultText';
 import { SourceBubble } from './SourceBubble';
+import { UnverifiedNotice } from './UnverifiedNotice';
 
 const MAX_LARGE_TEXT_LENGTH = 60;
 
 interface TranslationBubblesProps {
-  entry: Pick<
-    HistoryEntry,
-    'sourceLang' | 'sourceText' | 'targetLang' | 'resultText' | 'pinyin' | 'mode'
-  >;
+  entry: Omit<SavedTranslation, 'id'>;
+  /** Applies to the stacked layout, where the source takes height from the result. */
+  isSourceHidden?: boolean;
   /** Details and actions, which always get the full width. */
   children?: ReactNode;
 }
 
 /** A text and its translation, stacked or side by side as the user has chosen. */
-export function TranslationBubbles({ entry, children }: TranslationBubblesProps): ReactNode {
+export function TranslationBubbles({
+  entry,
+  isSourceHidden,
+  children,
+}: TranslationBubblesProps): ReactNode {
   const isStacked = useSettings((settings) => settings.layout === 'stacked');
-  const isLarge = isStacked && entry.resultText.length <= MAX_LARGE_TEXT_LENGTH;
+  const maxLargeLength = MAX_LARGE_TEXT_LENGTH / (useIsShortWindow() ? 2 : 1);
+  const isLarge = isStacked && entry.resultText.length <= maxLargeLength;
 
   const source = (
     <SourceBubble text={entry.sourceText} language={entry.sourceLang} mode={entry.mode} />
   );
+  // The warning comes first, so that it is seen even when a long result has to be scrolled.
+  const warning = entry.isUnverified && <UnverifiedNotice reader="speaker" />;
   const result = (
     <ResultText
       text={entry.resultText}
@@ -41,8 +49,9 @@ export function TranslationBubbles({ entry, children }: TranslationBubblesProps)
   if (isStacked) {
     return (
       <View style={styles.stack}>
-        <View style={styles.trailing}>{source}</View>
+        {!isSourceHidden && <View style={styles.trailing}>{source}</View>}
         <ResultBubble>
+          {warning}
           {result}
           {children}
         </ResultBubble>
@@ -51,6 +60,7 @@ export function TranslationBubbles({ entry, children }: TranslationBubblesProps)
   }
   return (
     <ResultBubble style={styles.sideBySide}>
+      {warning}
       <View style={styles.columns}>
         <View style={layoutStyles.fill}>{source}</View>
         <View style={styles.column}>{result}</View>

@@ -14,24 +14,27 @@ import { Row } from '../Row';
 import { BackTranslation } from './BackTranslation';
 import { FullScreenResult } from './FullScreenResult';
 import { TranslationBubbles } from './TranslationBubbles';
-import { UnverifiedNotice } from './UnverifiedNotice';
 import { WordTiles } from './WordTiles';
 
 interface TranslationCardProps {
   entry: SavedTranslation;
   backTranslation?: string;
+  isSourceHidden?: boolean;
 }
 
 /** A finished translation with its actions. */
-export function TranslationCard({ entry, backTranslation }: TranslationCardProps): ReactNode {
+export function TranslationCard({
+  entry,
+  backTranslation,
+  isSourceHidden,
+}: TranslationCardProps): ReactNode {
   const { t } = useI18n();
   const historyEntry = useHistoryEntry(entry.id);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const speech = { text: entry.resultText, language: entry.targetLang };
 
   return (
-    <TranslationBubbles entry={entry}>
-      {entry.isUnverified && <UnverifiedNotice reader="speaker" />}
+    <TranslationBubbles entry={entry} isSourceHidden={isSourceHidden}>
       {backTranslation !== undefined && (
         <BackTranslation text={backTranslation} language={entry.sourceLang} />
       )}

@@ -67,7 +67,7 @@ export function WordTiles({ entry, backTranslation = '' }: WordTilesProps): Reac
 const useStyles = createStyleHook((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
+    minWidth: '30%',
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 6,

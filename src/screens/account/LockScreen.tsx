@@ -5,17 +5,19 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EraseDataSheet } from '@/components/EraseDataSheet';
 import { Screen } from '@/components/Screen';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useI18n } from '@/i18n/useI18n';
 
 import { PinVerification } from './PinVerification';
 
 export function LockScreen(): ReactNode {
   const { t } = useI18n();
+  const isShortWindow = useIsShortWindow();
   const [isErasing, setIsErasing] = useState(false);
   return (
     <Screen>
       <PinVerification prompt={t('account.enterPin')}>
-        <AppMark size={72} />
+        <AppMark size={isShortWindow ? 48 : 72} />
         <AppText role="heading" variant="pageTitle" fixedSize={28}>
           {t('shell.appName')}
         </AppText>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@/services/ServicesProvider';
 import type { ImageSource, PickedImage } from '@/services/imagePicker';
@@ -20,12 +20,15 @@ export function usePhotoCapture(): PhotoCapture {
   const { api, files, imagePicker } = useServices();
   const [status, setStatus] = useState<CaptureStatus>('idle');
 
-  function startJob(image: PickedImage | null): void {
-    if (image === null) return;
-    const job = createPhotoJob(files, image, getSettings().photoMode);
-    void runPhotoJob(api, files, job);
-    router.navigate(`/photos/${job.id}`);
-  }
+  const startJob = useCallback(
+    (image: PickedImage | null): void => {
+      if (image === null) return;
+      const job = createPhotoJob(files, image, getSettings().photoMode);
+      void runPhotoJob(api, files, job);
+      router.navigate(`/photos/${job.id}`);
+    },
+    [api, files],
+  );
 
   async function pickAndStartJob(source: ImageSource): Promise<CaptureStatus> {
     if ((await photoJobRepository.countStoredRecords()) >= MAX_PHOTO_JOBS) return 'tooManyPhotos';
@@ -40,13 +43,12 @@ export function usePhotoCapture(): PhotoCapture {
     pickAndStartJob(source).then(setStatus, () => setStatus('pickFailed'));
   }
 
-  const startRecoveredJob = useEffectEvent(startJob);
   useEffect(() => {
     imagePicker
       .recoverImage()
-      .then((image) => startRecoveredJob(image))
+      .then(startJob)
       .catch(() => setStatus('pickFailed'));
-  }, [imagePicker]);
+  }, [imagePicker, startJob]);
 
   useAppStateChange('active', async () => {
     if (status === 'cameraDenied' && (await imagePicker.hasCameraPermission())) setStatus('idle');

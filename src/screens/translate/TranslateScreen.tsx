@@ -8,7 +8,6 @@ import { useI18n } from '@/i18n/useI18n';
 
 import { Composer } from './Composer';
 import { LanguageBar } from './LanguageBar';
-import { QuickActions } from './QuickActions';
 import { TranslationOptionsButton } from './TranslationOptionsButton';
 import { TurnPanel } from './TurnPanel';
 import { useTranslate } from './useTranslate';
@@ -26,18 +25,13 @@ export function TranslateScreen(): ReactNode {
     </TabHeader>
   );
   const footer = (
-    <>
-      {!isRecording && !isKeyboardVisible && (
-        <QuickActions languages={languages} onSelectPhrase={actions.submitPhrase} />
-      )}
-      <Composer
-        language={languages.source}
-        isRecording={isRecording}
-        onSubmit={actions.submitDraft}
-        onStartRecording={actions.startRecording}
-        onCancelRecording={actions.cancelRecording}
-      />
-    </>
+    <Composer
+      language={languages.source}
+      isRecording={isRecording}
+      onSubmit={actions.submitDraft}
+      onStartRecording={actions.startRecording}
+      onCancelRecording={actions.cancelRecording}
+    />
   );
 
   return (
@@ -51,7 +45,7 @@ export function TranslateScreen(): ReactNode {
       <TurnPanel
         key={turn?.id}
         turn={turn}
-        source={languages.source}
+        languages={languages}
         onRetry={actions.retryTurn}
         onSelectPhrase={actions.submitPhrase}
       />

@@ -1,6 +1,6 @@
-import type { Language } from '@tildes/domain/languages';
+import type { LanguagePair } from '@tildes/domain/languagePair';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { LoadingLabel } from '@/components/LoadingLabel';
@@ -10,6 +10,7 @@ import { ResultBubble } from '@/components/translation/ResultBubble';
 import { SourceBubble } from '@/components/translation/SourceBubble';
 import { TranslationCard } from '@/components/translation/TranslationCard';
 import { TurnFailureNotice } from '@/components/TurnFailureNotice';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { getPhraseText, type Phrase } from '@/content/phrasebook';
 import { useI18n } from '@/i18n/useI18n';
 import {
@@ -20,22 +21,20 @@ import {
 } from '@/services/turns/turn';
 import { SPACING } from '@/theme/tokens';
 
+import { QuickActions } from './QuickActions';
 import { SUGGESTED_PHRASES } from './suggestedPhrases';
-
-const MIN_WINDOW_HEIGHT_FOR_ICON = 740;
 
 interface TurnPanelProps {
   turn: Turn | undefined;
-  source: Language;
+  languages: LanguagePair;
   onRetry: (turn: FailedTurn) => void;
   onSelectPhrase: (phrase: Phrase) => void;
 }
 
 /** The scrolling middle of the Translate screen. */
-export function TurnPanel({ turn, source, onRetry, onSelectPhrase }: TurnPanelProps): ReactNode {
+export function TurnPanel({ turn, languages, onRetry, onSelectPhrase }: TurnPanelProps): ReactNode {
   const { t } = useI18n();
-  const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
-  const icon = hasRoomForIcon ? 'chatbubble-ellipses' : undefined;
+  const icon = useIsShortWindow() ? undefined : 'chatbubble-ellipses';
 
   return (
     <ScrollView
@@ -49,8 +48,8 @@ export function TurnPanel({ turn, source, onRetry, onSelectPhrase }: TurnPanelPr
             {SUGGESTED_PHRASES.map((phrase) => (
               <Chip
                 key={phrase.id}
-                label={getPhraseText(phrase, source)}
-                language={source}
+                label={getPhraseText(phrase, languages.source)}
+                language={languages.source}
                 onPress={() => onSelectPhrase(phrase)}
               />
             ))}
@@ -61,6 +60,9 @@ export function TurnPanel({ turn, source, onRetry, onSelectPhrase }: TurnPanelPr
         <StatusView icon={icon} title={t('speech.speakNow')} hint={t('speech.finishHint')} />
       )}
       {turn && turn.status !== 'recording' && <TurnBubbles turn={turn} onRetry={onRetry} />}
+      {turn?.status !== 'recording' && (
+        <QuickActions languages={languages} onSelectPhrase={onSelectPhrase} />
+      )}
     </ScrollView>
   );
 }
@@ -70,9 +72,14 @@ function TurnBubbles({
   onRetry,
 }: { turn: Turn } & Pick<TurnPanelProps, 'onRetry'>): ReactNode {
   const { t } = useI18n();
+  const isShortWindow = useIsShortWindow();
   if (turn.status === 'done') {
     return (
-      <TranslationCard entry={toSavedTranslation(turn)} backTranslation={turn.backTranslation} />
+      <TranslationCard
+        entry={toSavedTranslation(turn)}
+        backTranslation={turn.backTranslation}
+        isSourceHidden={isShortWindow}
+      />
     );
   }
 
