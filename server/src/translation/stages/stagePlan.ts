@@ -1,4 +1,7 @@
+import { createSentence } from '../checks/sentence';
+import { findTerms } from '../checks/termCheck';
 import type { Direction } from '../direction';
+import { estimateTokenCount } from '../searchCost';
 
 /** One way to obtain hypotheses. */
 export interface Stage {
@@ -12,17 +15,33 @@ export interface Stage {
 const BASE: Stage = { usesPivot: false, adapterScale: 0, beamWidth: 4, isConstrained: false };
 const PIVOT: Stage = { ...BASE, usesPivot: true };
 const TUNED: Stage = { ...BASE, adapterScale: 1 };
-const CONSTRAINED: Stage = { ...TUNED, beamWidth: 8, isConstrained: true };
 
-/** The adapter was trained on short spoken sentences, and the base model is better on long ones. */
-const MAX_CONVERSATIONAL_TOKENS = 18;
+const MAX_TOKENS_WITH_TERM = 24;
+const MAX_TOKENS_WITHOUT_TERM = 16;
+
+/**
+ * The tuned model is better on short hospital and everyday sentences, and worse on general text.
+ * Its gain with English and Russian is small, so there a sentence must also have a glossary term.
+ */
+function prefersTunedModel(text: string, { source, target }: Direction): boolean {
+  const tokenCount = estimateTokenCount(text, source);
+  const hasTerm = findTerms(createSentence(text, source)).some(
+    ([term]) => term.category !== 'place',
+  );
+  if (hasTerm) return tokenCount <= MAX_TOKENS_WITH_TERM;
+  return [source, target].includes('zh') && tokenCount <= MAX_TOKENS_WITHOUT_TERM;
+}
+
+function addConstrainedRetry(stage: Stage): Stage[] {
+  return [stage, { ...stage, beamWidth: 8, isConstrained: true }];
+}
 
 /** Returns the stages to try for a sentence, in order. */
-export function planStages(tokenCount: number, { source, target }: Direction): Stage[] {
-  const languages = [source, target];
-  if (!languages.includes('kk')) return [BASE, CONSTRAINED];
+export function planStages(text: string, direction: Direction): Stage[] {
+  const languages = [direction.source, direction.target];
+  if (!languages.includes('kk')) return addConstrainedRetry(BASE);
   const untuned = languages.includes('zh') ? PIVOT : BASE;
-  return tokenCount <= MAX_CONVERSATIONAL_TOKENS
-    ? [TUNED, CONSTRAINED]
-    : [untuned, TUNED, CONSTRAINED];
+  return prefersTunedModel(text, direction)
+    ? [...addConstrainedRetry(TUNED), untuned]
+    : [...addConstrainedRetry(untuned), TUNED];
 }

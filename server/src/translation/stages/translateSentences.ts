@@ -48,7 +48,7 @@ export async function translateSentences(
   const jobs = texts.map((text) => ({
     text,
     tokenCount: estimateTokenCount(text, direction.source),
-    remainingStages: planStages(estimateTokenCount(text, direction.source), direction),
+    remainingStages: planStages(text, direction),
     bestCandidate: createFallback(text),
   }));
   fitFirstStages(jobs);
