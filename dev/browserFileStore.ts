@@ -17,5 +17,6 @@ export const browserFileStore: FileStore = {
   storePhoto: (temporaryUri) => temporaryUri,
   resolvePhotoUri: (storedUri) => storedUri,
   deleteTemporaryFiles: () => undefined,
+  deletePhotosExcept: () => undefined,
   deleteAllPhotos: () => undefined,
 };

@@ -31,6 +31,7 @@ export function createFakeAdapters(): FakeAdapters {
       storePhoto: jest.fn((_uri, id) => `${id}.jpg`),
       resolvePhotoUri: jest.fn((storedUri) => `file:///photos/${storedUri}`),
       deleteTemporaryFiles: jest.fn(),
+      deletePhotosExcept: jest.fn(),
       deleteAllPhotos: jest.fn(),
     },
     imagePicker: {

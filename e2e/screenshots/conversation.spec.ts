@@ -59,6 +59,7 @@ test('a conversation in which things go wrong', async ({ app, page }) => {
 
   await app.pressControl('conversation.newConversation');
   await page.evaluate(() => void Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.route('**/transcribe', (route) => route.abort('internetdisconnected'));
   await patient.recordTurn();
   await app.captureScreen('conversation-offline');
   await app.denyMicrophone();

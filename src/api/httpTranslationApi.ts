@@ -13,20 +13,20 @@ import type { ApiFailure, ApiResult, TranslationApi } from './translationApi';
 const BUSY_STATUSES = [HttpStatusCode.TooManyRequests, HttpStatusCode.ServiceUnavailable];
 const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
 
-// Without this header, axios labels React Native's FormData as URL-encoded and Android refuses it.
-const MULTIPART_HEADERS = { 'Content-Type': 'multipart/form-data' };
-
 function createForm(fields: Record<string, string | Blob>): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   return form;
 }
 
-function classifyError(error: unknown): ApiFailure {
+function classifyError(error: unknown, elapsedMs: number): ApiFailure {
   if (!isAxiosError(error)) return 'failed';
   const status = error.response?.status;
   if (status !== undefined && BUSY_STATUSES.includes(status)) return 'busy';
-  const isTimeout = status === HttpStatusCode.GatewayTimeout || TIMEOUT_CODES.includes(error.code);
+  if (status !== undefined) return status === HttpStatusCode.GatewayTimeout ? 'timeout' : 'failed';
+  // Android reports an expired timeout as a generic network error.
+  const isTimeout =
+    TIMEOUT_CODES.includes(error.code) || elapsedMs >= (error.config?.timeout ?? Infinity);
   return isTimeout ? 'timeout' : 'failed';
 }
 
@@ -40,14 +40,18 @@ export function createHttpTranslationApi(
   async function sendRequest<Value>(
     performRequest: () => Promise<AxiosResponse<Value>>,
   ): Promise<ApiResult<Value>> {
+    const startTime = Date.now();
     try {
-      if (!(await network.isOnline())) return { isOk: false, failure: 'offline' };
       const { data } = await performRequest();
       // A captive portal answers 200 with an HTML page, which axios leaves as a string.
       if (typeof data !== 'object') return { isOk: false, failure: 'failed' };
       return { isOk: true, value: data };
     } catch (error) {
-      return { isOk: false, failure: classifyError(error) };
+      // The network state only explains a failure and never prevents a request, because Android
+      // reports a working connection of an unknown type as disconnected.
+      const isOnline = await network.isOnline().catch(() => true);
+      const failure = isOnline ? classifyError(error, Date.now() - startTime) : 'offline';
+      return { isOk: false, failure };
     }
   }
 
@@ -58,14 +62,14 @@ export function createHttpTranslationApi(
     transcribeSpeech: (uri, lang, signal) =>
       sendRequest(async () => {
         const audio = await files.createFormPart({ uri, name: 'speech.m4a', type: 'audio/mp4' });
-        const options = { signal, headers: MULTIPART_HEADERS, timeout: TRANSCRIBE_TIMEOUT_MS };
+        const options = { signal, timeout: TRANSCRIBE_TIMEOUT_MS };
         return client.post('/transcribe', createForm({ lang, audio }), options);
       }),
 
     readPhoto: (uri, mode, signal) =>
       sendRequest(async () => {
         const image = await files.createFormPart({ uri, name: 'photo.jpg', type: 'image/jpeg' });
-        const options = { signal, headers: MULTIPART_HEADERS, timeout: PHOTO_TIMEOUT_MS };
+        const options = { signal, timeout: PHOTO_TIMEOUT_MS };
         return client.post('/photo', createForm({ mode, image }), options);
       }),
 

@@ -37,6 +37,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={caption}
       isRaised={!isCompact && variant !== 'plain'}
       {...touchableProps}
       style={[styles.button, isCompact && styles.compact, surfaceStyle, style]}

@@ -8,11 +8,6 @@ import { layoutStyles } from '@/theme/layoutStyles';
 
 import { AppText } from './AppText';
 
-/** Tells whether `text` has content and is within `limit` code points. */
-export function canSubmitText(text: string, limit: number): boolean {
-  return text.trim() !== '' && countCodePoints(text) <= limit;
-}
-
 export function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactNode {
   const { t, language } = useI18n();
   const length = countCodePoints(text);

@@ -8,6 +8,7 @@ import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { useAnnouncement } from './useAnnouncement';
 import { useIsShortWindow } from './useIsShortWindow';
 
 interface NoticeProps {
@@ -16,6 +17,8 @@ interface NoticeProps {
   icon?: IconName;
   /** For a notice that is always on the screen. */
   isCompact?: boolean;
+  /** Whether a screen reader speaks the message when it appears. Errors do by default. */
+  isAnnounced?: boolean;
   /** Chips that offer the next step. */
   children?: ReactNode;
 }
@@ -25,17 +28,18 @@ export function Notice({
   color = 'warning',
   icon = 'information-circle',
   isCompact = false,
+  isAnnounced = color === 'error',
   children,
 }: NoticeProps): ReactNode {
   const backgroundColor = useColors()[`${color}Tint`];
   const isSmall = useIsShortWindow() || isCompact;
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View style={[styles.notice, isSmall && styles.compact, { backgroundColor }]}>
       <Row gap={10}>
         <Icon name={icon} color={color} />
         <AppText
           role="alert"
-          aria-live="polite"
           variant={isSmall ? 'caption' : 'label'}
           weight="500"
           color={color}

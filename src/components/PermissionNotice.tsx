@@ -17,7 +17,7 @@ export function PermissionNotice({
 }): ReactNode {
   const { t } = useI18n();
   return (
-    <Notice icon={icon} message={message}>
+    <Notice isAnnounced icon={icon} message={message}>
       <Chip
         icon="settings-outline"
         label={t('common.openDeviceSettings')}

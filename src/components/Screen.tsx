@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
+
+import { KeyboardPaddedView } from './KeyboardPaddedView';
 
 interface ScreenProps {
   /** A `TabHeader` or a `BackHeader`. */
@@ -32,8 +34,7 @@ export function Screen({ header, layout = 'scroll', footer, children }: ScreenPr
 
   return (
     <View style={[styles.page, safeAreaStyle]}>
-      {/* Edge-to-edge Android does not resize for the keyboard, so both platforms need padding. */}
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+      <KeyboardPaddedView>
         {header}
         {layout === 'scroll' ? (
           <ScrollView
@@ -46,7 +47,7 @@ export function Screen({ header, layout = 'scroll', footer, children }: ScreenPr
           <View style={[layoutStyles.fill, layout === 'fixed' && styles.content]}>{children}</View>
         )}
         {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardPaddedView>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { KeyboardPaddedView } from './KeyboardPaddedView';
 import { LanguageScope } from './LanguageScope';
 import { Row } from './Row';
 
@@ -61,7 +62,7 @@ export function Sheet({
         language={language}
         style={[styles.backdrop, isRotated && layoutStyles.rotated]}
       >
-        <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+        <KeyboardPaddedView>
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -89,7 +90,7 @@ export function Sheet({
             </ScrollView>
             {footer && <View style={styles.section}>{footer}</View>}
           </Animated.View>
-        </KeyboardAvoidingView>
+        </KeyboardPaddedView>
       </LanguageScope>
     </Modal>
   );

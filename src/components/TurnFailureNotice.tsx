@@ -34,7 +34,7 @@ export function TurnFailureNotice({ turn, onRetry }: TurnFailureNoticeProps): Re
   if (turn.failure === 'permissionDenied')
     return <PermissionNotice icon={icon} message={message} />;
   return (
-    <Notice icon={icon} color={color} message={message}>
+    <Notice isAnnounced icon={icon} color={color} message={message}>
       {canRetry(turn) && <Chip icon="refresh" label={t('common.retry')} onPress={onRetry} />}
     </Notice>
   );

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 /** One whole MP3 file inside a bundled pack of concatenated files. */
 export interface AudioClip {
@@ -30,6 +31,8 @@ export interface FileStore {
   resolvePhotoUri: (storedUri: string) => string;
   /** Deletes recordings and images that are left in the cache, as after a crash. */
   deleteTemporaryFiles: () => void;
+  /** `ids` are those that were passed to `storePhoto`. */
+  deletePhotosExcept: (ids: string[]) => void;
   deleteAllPhotos: () => void;
 }
 
@@ -37,13 +40,25 @@ export interface FileStore {
  * What expo-audio, the image picker, the image manipulator and `extractClip` put in the cache. The
  * rest of it is the system's, or copies of bundled assets that are in use.
  */
-const TEMPORARY_ENTRY_NAME = /^(Audio|ExpoAudio|ImagePicker|ImageManipulator|clip-.*)$/;
+const TEMPORARY_ENTRY_NAME = /^(Audio|ExpoAudio|ImagePicker|ImageManipulator|(clip|pack)-.*)$/;
 
 let extractedClipCount = 0;
 
-async function extractClip({ pack, byteOffset, byteLength }: AudioClip): Promise<string> {
+/**
+ * `File.open` always asks for write access. Android extracts an asset to the cache, but iOS leaves
+ * it in the read-only app bundle, so there it is copied, which APFS does by cloning.
+ */
+async function getWritablePack(pack: number): Promise<File> {
   const asset = await Asset.fromModule(pack).downloadAsync();
-  const packHandle = new File(asset.localUri ?? asset.uri).open();
+  const assetFile = new File(asset.localUri ?? asset.uri);
+  if (Platform.OS !== 'ios') return assetFile;
+  const packCopy = new File(Paths.cache, `pack-${asset.hash}.mp3`);
+  if (!packCopy.exists) assetFile.copy(packCopy);
+  return packCopy;
+}
+
+async function extractClip({ pack, byteOffset, byteLength }: AudioClip): Promise<string> {
+  const packHandle = (await getWritablePack(pack)).open();
   try {
     packHandle.offset = byteOffset;
     const clipFile = new File(Paths.cache, `clip-${extractedClipCount++}.mp3`);
@@ -62,11 +77,24 @@ function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, 'photos');
 }
 
+function getPhotoFileName(id: string): string {
+  return `${id}.jpg`;
+}
+
 function storePhoto(temporaryUri: string, id: string): string {
-  const fileName = `${id}.jpg`;
+  const fileName = getPhotoFileName(id);
   getPhotoDirectory().create({ idempotent: true });
   new File(temporaryUri).move(new File(getPhotoDirectory(), fileName));
   return fileName;
+}
+
+function deletePhotosExcept(ids: string[]): void {
+  const directory = getPhotoDirectory();
+  if (!directory.exists) return;
+  const retainedNames = new Set(ids.map(getPhotoFileName));
+  for (const entry of directory.list()) {
+    if (!retainedNames.has(entry.name)) entry.delete();
+  }
 }
 
 function deleteTemporaryFiles(): void {
@@ -83,5 +111,6 @@ export const expoFileStore: FileStore = {
   storePhoto,
   resolvePhotoUri: (storedUri) => new File(getPhotoDirectory(), storedUri).uri,
   deleteTemporaryFiles,
+  deletePhotosExcept,
   deleteAllPhotos: () => deleteIfExists(getPhotoDirectory()),
 };

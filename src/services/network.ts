@@ -6,8 +6,7 @@ export interface Network {
   subscribeToReconnection: (listener: () => void) => () => void;
 }
 
-// Android decides `isInternetReachable` by probing a host that China blocks, so only
-// `isConnected === false` counts as offline.
+// An undefined `isConnected` means that the state is unknown, which counts as online.
 export const expoNetwork: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
   subscribeToReconnection: (listener) => {

@@ -1,20 +1,17 @@
 import { convertFenToYuan } from '@tildes/domain/bill/amount';
 import { computeBillTotal } from '@tildes/domain/bill/billTotal';
 import { computeLabFlag } from '@tildes/domain/lab/labFlag';
-import { localizeKazakh } from '@tildes/domain/script/regionalTerms';
 import { randomUUID } from 'expo-crypto';
 
 import type { PhotoMode, PhotoReading, TranslationApi } from '@/api/translationApi';
 import { getErasureSignal } from '@/storage/erasure';
-import { historyRepository, saveToHistory, type SavedTranslation } from '@/storage/history';
+import { historyRepository, saveToHistory } from '@/storage/history';
 import { photoJobRepository, type PhotoJob } from '@/storage/photoJobs';
-import { getSettings, selectKazakhScript } from '@/storage/settings';
 
 import type { FileStore } from './fileStore';
 import { playHaptic } from './haptics';
 import type { PickedImage } from './imagePicker';
-
-const MAX_HISTORY_SUMMARY_LENGTH = 1000;
+import { summarizePhotoJob } from './summarizePhotoJob';
 
 const abortControllersByJobId = new Map<string, AbortController>();
 
@@ -53,43 +50,23 @@ function recomputeFlagsAndTotal(reading: PhotoReading): PhotoReading {
   };
 }
 
-function joinSummary(texts: string[]): string {
-  return Array.from(texts.join(' · ')).slice(0, MAX_HISTORY_SUMMARY_LENGTH).join('');
-}
-
-/** History lists a table by the names of its rows, and any other photo by its lines. */
-function summarizeForHistory(job: PhotoJob): SavedTranslation {
-  const rowNames = [
-    ...job.labRows.map(({ item, kk }) => ({ src: item, kk, isUnverified: false })),
-    ...job.billRows.map(({ name, kk }) => ({ src: name, kk, isUnverified: false })),
-  ];
-  const lines = rowNames.length > 0 ? rowNames : job.lines;
-  const script = selectKazakhScript(getSettings());
-  return {
-    id: job.id,
-    mode: 'photo',
-    sourceLang: 'zh',
-    targetLang: script,
-    sourceText: joinSummary(lines.map((line) => line.src)),
-    resultText: localizeKazakh(joinSummary(lines.map((line) => line.kk)), script),
-    pinyin: null,
-    isUnverified: lines.some((line) => line.isUnverified),
-  };
-}
-
 /** Takes a pending or failed job through reading to done or failed. It outlives any screen. */
 export async function runPhotoJob(
   api: TranslationApi,
   files: FileStore,
   job: PhotoJob,
 ): Promise<void> {
+  abortPhotoJob(job.id);
   const abortController = new AbortController();
   const { signal } = abortController;
   const erasureSignal = getErasureSignal();
+  const abortUpload = (): void => abortPhotoJob(job.id);
+  erasureSignal.addEventListener('abort', abortUpload);
   abortControllersByJobId.set(job.id, abortController);
   void photoJobRepository.saveRecord({ ...job, status: 'reading', error: null });
 
   const response = await api.readPhoto(files.resolvePhotoUri(job.imageUri), job.photoMode, signal);
+  erasureSignal.removeEventListener('abort', abortUpload);
   if (signal.aborted || erasureSignal.aborted) return;
   abortControllersByJobId.delete(job.id);
   playHaptic(response.isOk ? 'success' : 'error');
@@ -98,7 +75,7 @@ export async function runPhotoJob(
     ? { ...job, ...recomputeFlagsAndTotal(response.value), status: 'done', error: null }
     : { ...job, status: 'failed', error: response.failure };
   void photoJobRepository.saveRecord(finishedJob);
-  if (finishedJob.lines.length > 0) await saveToHistory(summarizeForHistory(finishedJob));
+  if (finishedJob.lines.length > 0) await saveToHistory(summarizePhotoJob(finishedJob));
 }
 
 function abortPhotoJob(id: string): void {
@@ -126,4 +103,10 @@ export async function deletePhotoJob(files: FileStore, id: string): Promise<void
 export async function deleteAllPhotoJobs(files: FileStore): Promise<void> {
   [...abortControllersByJobId.keys()].forEach(abortPhotoJob);
   if (await photoJobRepository.deleteAllRecords()) files.deleteAllPhotos();
+}
+
+/** Deletes images without a job, which a refused write or a restored iOS backup leaves. */
+export async function deleteOrphanedPhotos(files: FileStore): Promise<void> {
+  const storedIds = await photoJobRepository.listStoredIds();
+  files.deletePhotosExcept([...storedIds, ...photoJobRepository.store.getState().records.keys()]);
 }

@@ -10,6 +10,7 @@ import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 import { useSettings } from '@/storage/settings';
 
 import { AppFrame } from './AppFrame';
+import { useFileRecovery } from './useFileRecovery';
 import { useStartup } from './useStartup';
 
 /** Shown when start-up or rendering fails. The error is not reported anywhere. */
@@ -23,6 +24,12 @@ export function ErrorScreen({ retry }: { retry: () => void }): ReactNode {
   );
 }
 
+function Navigator(): ReactNode {
+  useFileRecovery();
+  // By default iOS 26 goes back on a swipe anywhere, which competes with swipe to delete.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
+}
+
 /** While the app is locked no navigator exists, so no link can open a screen behind the lock. */
 function GuardedNavigator(): ReactNode {
   const isLocked = useIsLocked();
@@ -30,7 +37,7 @@ function GuardedNavigator(): ReactNode {
 
   if (isLocked) return <LockScreen />;
   if (isFirstLaunch) return <WelcomeScreen />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Navigator />;
 }
 
 export function RootLayout(): ReactNode {

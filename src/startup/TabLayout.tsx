@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -19,12 +19,17 @@ const TABS = [
 ] as const;
 
 const LABEL_SIZE = 11;
+/** iOS has no accessibility trait for `tablist`, and Android rejects `tabbar`. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
+    <View
+      accessibilityRole={TAB_BAR_ROLE}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}
+    >
       {TABS.map(({ routeName, icon, title }) => {
         const isSelected = state.routes[state.index].name === routeName;
         const color = isSelected ? 'text' : 'textHint';

@@ -9,6 +9,10 @@ import {
   writeStoredData,
   type StorageFormat,
 } from './persistence';
+import { raiseStorageAlert } from './storageAlerts';
+
+/** On a phone, `multiGet` takes time quadratic in its key count to remove duplicate keys. */
+const READ_BATCH_SIZE = 500;
 
 export interface RecordState<Item> {
   status: 'loading' | 'ready' | 'failed';
@@ -26,6 +30,7 @@ export interface RecordRepository<Item> {
   saveRecord: (record: Item) => Promise<boolean>;
   deleteRecord: (id: string) => Promise<boolean>;
   deleteAllRecords: () => Promise<boolean>;
+  listStoredIds: () => Promise<string[]>;
   countStoredRecords: () => Promise<number>;
 }
 
@@ -52,8 +57,12 @@ export function createRecordRepository<Item>(
 
   async function readRecords(): Promise<(Item | null)[]> {
     const keys = await listKeys();
-    const pairs = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    return pairs.map(([, json]) => parseStoredData(json ?? '', format));
+    const records: (Item | null)[] = [];
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      const pairs = await AsyncStorage.multiGet(keys.slice(start, start + READ_BATCH_SIZE));
+      records.push(...pairs.map(([, json]) => parseStoredData(json ?? '', format)));
+    }
+    return records;
   }
 
   const isReady = (): boolean => store.getState().status === 'ready';
@@ -89,16 +98,29 @@ export function createRecordRepository<Item>(
   }
 
   async function deleteAllRecords(): Promise<boolean> {
-    if (!(await removeStoredKeys(await listKeys()))) return false;
+    const keys = await listKeys().catch(() => raiseStorageAlert('writeFailed'));
+    if (!keys || !(await removeStoredKeys(keys))) return false;
     store.setState({ status: 'ready', records: new Map(), unreadableCount: 0 });
     return true;
+  }
+
+  async function listStoredIds(): Promise<string[]> {
+    return (await listKeys()).map((key) => key.slice(keyPrefix.length));
   }
 
   async function countStoredRecords(): Promise<number> {
     return (await listKeys()).length;
   }
 
-  return { store, loadRecords, saveRecord, deleteRecord, deleteAllRecords, countStoredRecords };
+  return {
+    store,
+    loadRecords,
+    saveRecord,
+    deleteRecord,
+    deleteAllRecords,
+    listStoredIds,
+    countStoredRecords,
+  };
 }
 
 /** Subscribes to a repository and loads it on first use. */

@@ -53,6 +53,21 @@ describe('History', () => {
     });
   });
 
+  test('loads more entries than one read batch holds', async () => {
+    for (let index = 0; index < 501; index++) {
+      await historyRepository.saveRecord(createHistoryEntry({ id: String(index) }));
+    }
+    resetStores();
+    await historyRepository.loadRecords();
+    expect(historyRepository.store.getState().records.size).toBe(501);
+  });
+
+  test('alerts the user when it cannot be cleared', async () => {
+    storage.getAllKeys.mockRejectedValueOnce(new Error('I/O error'));
+    expect(await historyRepository.deleteAllRecords()).toBe(false);
+    expect(onAlert).toHaveBeenCalledWith('writeFailed');
+  });
+
   test('when full refuses a new entry and says so', async () => {
     const keys = Array.from({ length: MAX_HISTORY_ENTRIES }, (_, index) => `history/${index}`);
     storage.getAllKeys.mockResolvedValueOnce(keys);

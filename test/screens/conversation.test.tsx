@@ -75,6 +75,16 @@ describe('a turn', () => {
     expect(screen.queryByText(TRANSLATION)).toBeNull();
   });
 
+  test('keeps an unsent correction when its sheet is closed', async () => {
+    await renderConversation();
+    await recordEnglishTurn();
+    await pressControl('Correct the text');
+    fireEvent.changeText(screen.getByDisplayValue(FAKE_TRANSCRIPTS.en), 'abc');
+    await pressControl('Close');
+    await pressControl('Correct the text');
+    expect(screen.getByDisplayValue('abc')).toBeOnTheScreen();
+  });
+
   test('can be typed', async () => {
     await renderConversation();
     await pressControl('改用打字');

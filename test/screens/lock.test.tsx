@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { savePin } from '@/screens/account/pinLock';
 import { resetStores } from '@/storage/erasure';
@@ -49,6 +50,16 @@ test('the right PIN leads to Translate', async () => {
   await launchLocked();
   await enterPin(PIN);
   expect(screen.getByLabelText('Text to translate')).toBeOnTheScreen();
+});
+
+test('a screen reader announces the last wrong PIN, and then the lockout once', async () => {
+  await launchLocked();
+  await enterPin('0000', 5);
+  await advanceTime(3000);
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.slice(-2)).toEqual([
+    ['Wrong PIN. 1 try left.'],
+    ['Too many tries. Wait 60 s.'],
+  ]);
 });
 
 test('a link does not pass the lock', async () => {

@@ -122,14 +122,14 @@ describe('a job', () => {
     expect(await historyRepository.countStoredRecords()).toBe(0);
   });
 
-  test('starts for an image that Android delivers after stopping the app', async () => {
+  test('starts at launch for an image that Android delivers after stopping the app', async () => {
     const adapters = createFakeAdapters();
     adapters.imagePicker.recoverImage.mockResolvedValue({
       uri: 'file:///cache/late.jpg',
       width: 4,
       height: 3,
     });
-    await renderWithProviders({ url: '/photo', adapters });
+    await renderWithProviders({ adapters });
     expect(await screen.findByText('Калий')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,7 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { useKeepAwake } from 'expo-keep-awake';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { historyRepository } from '@/storage/history';
 import { getSettings } from '@/storage/settings';
@@ -87,6 +89,28 @@ describe('typed text', () => {
     expect(screen.getByText('No connection; translation needs internet.')).toBeOnTheScreen();
   });
 
+  test('a double tap adds one History entry', async () => {
+    await renderWithProviders();
+    await translateText('Сәлем');
+    await translateText('Сәлем');
+    expect(getHistory()).toHaveLength(1);
+  });
+
+  test.each([
+    ['abc', 'cba'],
+    ['FAIL', 'Translation failed, try again'],
+  ])('the outcome for "%s" is announced to a screen reader', async (text, announcement) => {
+    await renderWithProviders();
+    await translateText(text);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(announcement);
+  });
+
+  test('is not read aloud unasked', async () => {
+    const { synthesizer } = await renderWithProviders();
+    await translateText('Сәлем');
+    expect(synthesizer.speakText).not.toHaveBeenCalled();
+  });
+
   test('blank text cannot be translated', async () => {
     await renderWithProviders();
     fireEvent.changeText(getInput(), ' \n');
@@ -138,6 +162,15 @@ describe('languages', () => {
     fireEvent.changeText(getInput(), '再见');
     await pressControl('Swap languages');
     expect(getInput()).toHaveDisplayValue('再见');
+  });
+
+  test('choosing another source hides the previous result', async () => {
+    await renderWithProviders();
+    await translateText('abc');
+    expect(screen.getByText('cba')).toBeOnTheScreen();
+    await pressControl(/^Translate from/);
+    await pressControl('Русский');
+    expect(screen.queryByText('cba')).toBeNull();
   });
 
   test('choosing another target translates the text again', async () => {
@@ -205,6 +238,21 @@ describe('speech', () => {
     expect(getHistory()).toMatchObject([{ mode: 'voice', resultText: reverseText(transcript) }]);
   });
 
+  test('keeps the screen awake while it is recorded', async () => {
+    await renderWithProviders();
+    expect(useKeepAwake).not.toHaveBeenCalled();
+    await pressControl('Start speaking');
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('that replaces untranslated text offers to restore it', async () => {
+    await renderWithProviders();
+    fireEvent.changeText(getInput(), 'Рақмет');
+    await recordSpeech();
+    await pressControl('Undo');
+    expect(getInput()).toHaveDisplayValue('Рақмет');
+  });
+
   test('is answered aloud at the chosen rate', async () => {
     const { synthesizer } = await renderWithProviders({ settings: { speechRate: 0.8 } });
     await recordSpeech();
@@ -216,6 +264,7 @@ describe('speech', () => {
 
   test('that times out leaves the box empty and offers a retry', async () => {
     const { api } = await renderWithProviders();
+    await translateText('Сәлем');
     api.transcribeSpeech.mockResolvedValueOnce({ isOk: false, failure: 'timeout' });
     await recordSpeech();
     expect(getInput()).toHaveDisplayValue('');

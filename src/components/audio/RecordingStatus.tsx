@@ -9,6 +9,7 @@ import type { ColorName } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { KeepAwake } from '../KeepAwake';
 import { Row } from '../Row';
 
 const WARNING_SECONDS = 10;
@@ -31,6 +32,8 @@ export function RecordingStatus({
 
   return (
     <Row>
+      {/* A screen can lock after 30 s without a touch, which would discard the recording. */}
+      <KeepAwake />
       <AppText variant="button" color={color} style={layoutStyles.fill}>
         {t(elapsedSeconds === null ? 'speech.preparing' : 'speech.listening')}
       </AppText>

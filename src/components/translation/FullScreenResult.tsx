@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { SpeakButton } from '../audio/SpeakButton';
 import { Button } from '../Button';
 import { FullScreenModal } from '../FullScreenModal';
 import { IconButton } from '../IconButton';
+import { KeepAwake } from '../KeepAwake';
 import { LanguageScope } from '../LanguageScope';
 import { Row } from '../Row';
 import { ResultText } from './ResultText';
@@ -27,7 +27,6 @@ interface FullScreenResultProps {
 export function FullScreenResult({ entry, onClose }: FullScreenResultProps): ReactNode {
   const { t } = useI18n();
   const [isFlipped, setIsFlipped] = useState(false);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const { resultText: text, targetLang, pinyin, isUnverified } = entry;
   // A long Kazakh or Russian word would not fit on one line at the display size.
@@ -35,6 +34,7 @@ export function FullScreenResult({ entry, onClose }: FullScreenResultProps): Rea
 
   return (
     <FullScreenModal onClose={onClose}>
+      <KeepAwake />
       <View style={[layoutStyles.fill, isFlipped && layoutStyles.rotated]}>
         <ScrollView contentContainerStyle={styles.content}>
           <ResultText

@@ -31,6 +31,11 @@ export const translate = {
     zh: '没有可粘贴的文字。',
     kk: 'Қоятын мәтін жоқ.',
   },
+  textReplaced: {
+    en: 'Your earlier text was replaced.',
+    zh: '原来的文字已被替换。',
+    kk: 'Бұрынғы мәтін ауыстырылды.',
+  },
   pinyin: { en: 'Pinyin', zh: '拼音', kk: 'Пиньинь' },
   showFullScreen: { en: 'Show full screen', zh: '全屏显示', kk: 'Толық экранда көрсету' },
   flipText: { en: 'Turn the text around', zh: '倒转文字', kk: 'Мәтінді төңкеру' },

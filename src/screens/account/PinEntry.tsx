@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DirectionView } from '@/components/DirectionView';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useI18n } from '@/i18n/useI18n';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -12,7 +13,7 @@ import { PinPad } from './PinPad';
 
 export interface PinEntryProps {
   prompt: string;
-  /** Takes the prompt's place until the next digit is entered. */
+  /** Replaces the prompt until the next digit is entered. */
   error?: string;
   isDisabled?: boolean;
   onSubmit: (pin: string) => void;
@@ -31,6 +32,8 @@ export function PinEntry({
   const styles = useStyles();
   const [pin, setPin] = useState('');
   const visibleError = pin === '' ? error : undefined;
+  // While disabled, `error` is a countdown, which must not be announced each second.
+  useAnnouncement(isDisabled ? undefined : (error ?? prompt));
 
   function submitPin(): void {
     setPin('');
@@ -41,7 +44,7 @@ export function PinEntry({
     <>
       <View style={styles.prompt}>
         {children}
-        <AppText aria-live="polite" align="center" color={visibleError ? 'error' : 'textSecondary'}>
+        <AppText align="center" color={visibleError ? 'error' : 'textSecondary'}>
           {visibleError ?? prompt}
         </AppText>
         <DirectionView

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useI18n } from '@/i18n/useI18n';
 import { playHaptic } from '@/services/haptics';
 import { useSettings } from '@/storage/settings';
 
 import { PinEntry, type PinEntryProps } from './PinEntry';
-import { MAX_FAILED_TRIES, verifyPin } from './pinLock';
+import { LOCKOUT_SECONDS, MAX_FAILED_TRIES, verifyPin } from './pinLock';
 import { useLockoutSeconds } from './useLockoutSeconds';
 
 interface PinVerificationProps extends Pick<PinEntryProps, 'prompt' | 'children'> {
@@ -17,9 +18,11 @@ export function PinVerification({ onVerified, ...entryProps }: PinVerificationPr
   const { t } = useI18n();
   const failedTries = useSettings((settings) => settings.failedTries);
   const lockoutSeconds = useLockoutSeconds();
+  const isLockedOut = lockoutSeconds > 0;
+  useAnnouncement(isLockedOut ? t('account.lockedOut', { seconds: LOCKOUT_SECONDS }) : undefined);
 
   function getError(): string | undefined {
-    if (lockoutSeconds > 0) return t('account.lockedOut', { seconds: lockoutSeconds });
+    if (isLockedOut) return t('account.lockedOut', { seconds: lockoutSeconds });
     if (failedTries > 0) return t('account.wrongPin', { count: MAX_FAILED_TRIES - failedTries });
     return undefined;
   }
@@ -30,11 +33,6 @@ export function PinVerification({ onVerified, ...entryProps }: PinVerificationPr
   }
 
   return (
-    <PinEntry
-      {...entryProps}
-      error={getError()}
-      isDisabled={lockoutSeconds > 0}
-      onSubmit={submitPin}
-    />
+    <PinEntry {...entryProps} error={getError()} isDisabled={isLockedOut} onSubmit={submitPin} />
   );
 }

@@ -41,10 +41,17 @@ export function ConversationHalf({
   const half = useHalfAppearance();
   const backgroundColor = useColors()[half.background];
   const [correction, setCorrection] = useState<{ turn: Turn; text: string } | null>(null);
+  const [isCorrecting, setIsCorrecting] = useState(false);
 
   const request: TurnRequest = { ...languages, mode: 'conversation' };
   const recordingTurn = turns.find((turn) => turn.status === 'recording');
   const isRecording = recordingTurn?.source === languages.source;
+
+  // A correction outlives its sheet, which a tap beside the keyboard closes.
+  function openCorrection(turn: Turn): void {
+    if (correction?.turn.id !== turn.id) setCorrection({ turn, text: getSourceText(turn) ?? '' });
+    setIsCorrecting(true);
+  }
 
   return (
     <Card style={[styles.half, { backgroundColor }]}>
@@ -60,7 +67,7 @@ export function ConversationHalf({
         <TurnList
           turns={turns}
           onRetry={(turn) => controller.retryTurn(turn)}
-          onCorrect={(turn) => setCorrection({ turn, text: getSourceText(turn) ?? '' })}
+          onCorrect={openCorrection}
         />
       )}
 
@@ -100,13 +107,13 @@ export function ConversationHalf({
         </Row>
       </Row>
 
-      {correction && (
+      {isCorrecting && correction && (
         <TypingSheet
           title={t('conversation.correct')}
           text={correction.text}
           onChange={(text) => setCorrection({ ...correction, text })}
           onSubmit={(text) => controller.correctTurn(correction.turn, text)}
-          onClose={() => setCorrection(null)}
+          onClose={() => setIsCorrecting(false)}
         />
       )}
     </Card>

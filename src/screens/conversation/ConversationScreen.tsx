@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { setPairLanguage, swapLanguages, type LanguagePair } from '@tildes/domain/languagePair';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTurnPlayback } from '@/components/audio/useTurnPlayback';
+import { KeepAwake } from '@/components/KeepAwake';
 import { LanguageScope } from '@/components/LanguageScope';
 import { Screen } from '@/components/Screen';
 import { useTurns } from '@/services/turns/useTurns';
@@ -15,11 +15,6 @@ import { SPACING } from '@/theme/tokens';
 import { ConversationHalf } from './ConversationHalf';
 import { ConversationToolbar } from './ConversationToolbar';
 import { BOTTOM_HALF, HalfContext, TOP_HALF } from './halfAppearance';
-
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function ConversationScreen(): ReactNode {
   const languages = useSettings((settings) => settings.conversationLanguages);

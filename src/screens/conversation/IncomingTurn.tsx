@@ -45,7 +45,6 @@ export function IncomingTurn({ turn, isLatest }: { turn: Turn; isLatest: boolean
       {isUnverified && <UnverifiedNotice reader="listener" />}
       {isLatest && (
         <AppText
-          aria-live="polite"
           variant={text.length <= MAX_LARGE_TEXT_LENGTH ? 'result' : 'heading'}
           color={half.text}
         >

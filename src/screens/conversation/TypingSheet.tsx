@@ -2,7 +2,7 @@ import { MAX_TEXT_LENGTH } from '@tildes/domain/limits';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { canSubmitText } from '@/components/CharacterCounter';
+import { canSubmitText } from '@/components/canSubmitText';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useI18n } from '@/i18n/useI18n';

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { canSubmitText } from '@/components/CharacterCounter';
+import { canSubmitText } from '@/components/canSubmitText';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { BackHeader } from '@/components/ScreenHeader';

@@ -38,6 +38,7 @@ export const HistoryListItem = memo(function HistoryListItem({
   }
 
   async function deleteEntry(): Promise<void> {
+    setSwipedEntryId(null);
     if (!(await historyRepository.deleteRecord(entry.id))) return;
     showToast(t('history.deleted'), {
       label: t('common.undo'),

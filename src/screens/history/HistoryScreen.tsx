@@ -10,6 +10,8 @@ import { BackHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useI18n } from '@/i18n/useI18n';
+import { deleteAllPhotoJobs } from '@/services/photoJobs';
+import { useServices } from '@/services/ServicesProvider';
 import { historyRepository } from '@/storage/history';
 import { useRecords } from '@/storage/recordRepository';
 import { sortNewestFirst } from '@/storage/sortNewestFirst';
@@ -23,6 +25,7 @@ const FILTERS: HistoryFilter[] = ['all', 'favourites'];
 
 export function HistoryScreen(): ReactNode {
   const { t } = useI18n();
+  const { files } = useServices();
   const { status, records, unreadableCount } = useRecords(historyRepository);
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const [query, setQuery] = useState('');
@@ -35,6 +38,10 @@ export function HistoryScreen(): ReactNode {
     [entries, filter, deferredQuery],
   );
   const hasEntries = status === 'ready' && entries.length > 0;
+
+  async function clearHistory(): Promise<void> {
+    if (await historyRepository.deleteAllRecords()) await deleteAllPhotoJobs(files);
+  }
 
   const header = (
     <BackHeader title={t('history.title')}>
@@ -85,7 +92,7 @@ export function HistoryScreen(): ReactNode {
           title={t('history.clearTitle')}
           message={t('history.clearWarning')}
           confirmLabel={t('history.clearAll')}
-          onConfirm={historyRepository.deleteAllRecords}
+          onConfirm={clearHistory}
           onClose={() => setIsConfirmingClear(false)}
         />
       )}

@@ -43,7 +43,7 @@ export function CaptureCard(): ReactNode {
         <Notice color="error" icon="alert-circle" message={t('photo.pickFailed')} />
       )}
       {status === 'tooManyPhotos' && (
-        <Notice message={t('photo.tooManyPhotos', { count: MAX_PHOTO_JOBS })} />
+        <Notice isAnnounced message={t('photo.tooManyPhotos', { count: MAX_PHOTO_JOBS })} />
       )}
       <Row>
         <Button

@@ -7,6 +7,7 @@ import { LoadingLabel } from '@/components/LoadingLabel';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/components/ScreenHeader';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { MessageKey } from '@/i18n/formatMessage';
 import { useI18n } from '@/i18n/useI18n';
 import { cancelPhotoJob, runPhotoJob } from '@/services/photoJobs';
@@ -31,6 +32,7 @@ export function JobProgressView({ job, header }: { job: PhotoJob; header: ReactN
   const { t } = useI18n();
   const { api, files } = useServices();
   const styles = useStyles();
+  useAnnouncement(job.status === 'done' ? t('photo.noText') : undefined);
 
   return (
     <Screen layout="fixed" header={header}>

@@ -15,7 +15,7 @@ import { getPhraseText, type Phrase } from '@/content/phrasebook';
 import { useI18n } from '@/i18n/useI18n';
 import {
   getSourceText,
-  toSavedTranslation,
+  createSavedTranslation,
   type FailedTurn,
   type Turn,
 } from '@/services/turns/turn';
@@ -76,7 +76,7 @@ function TurnBubbles({
   if (turn.status === 'done') {
     return (
       <TranslationCard
-        entry={toSavedTranslation(turn)}
+        entry={createSavedTranslation(turn)}
         backTranslation={turn.backTranslation}
         isSourceHidden={isShortWindow}
       />

@@ -4,8 +4,10 @@ import { MAX_TEXT_LENGTH } from '@tildes/domain/limits';
 import { Keyboard } from 'react-native';
 
 import { useTurnPlayback } from '@/components/audio/useTurnPlayback';
-import { canSubmitText } from '@/components/CharacterCounter';
+import { canSubmitText } from '@/components/canSubmitText';
+import { showToast } from '@/components/Toast';
 import type { Phrase } from '@/content/phrasebook';
+import { useI18n } from '@/i18n/useI18n';
 import { getSourceText, type FailedTurn, type Turn } from '@/services/turns/turn';
 import { useTurns } from '@/services/turns/useTurns';
 import { updateSettings, useSettings } from '@/storage/settings';
@@ -13,7 +15,7 @@ import { setTranslateDraft, translateDraftStore } from '@/storage/translateDraft
 
 interface TranslateModel {
   languages: LanguagePair;
-  /** The latest turn, which is the only one shown. */
+  /** The only turn shown: the latest one, if it is in the selected languages. */
   turn: Turn | undefined;
   submitDraft: () => void;
   submitPhrase: (phrase: Phrase) => void;
@@ -28,26 +30,45 @@ function getDraft(): string {
   return translateDraftStore.getState().text.trim();
 }
 
+function hasLanguages(turn: Turn, { source, target }: LanguagePair): boolean {
+  return turn.source === source && turn.target === target;
+}
+
+/** Tells whether the box holds nothing that the user has typed since `turn`. */
+function isDraftUnchanged(turn: Turn): boolean {
+  return getDraft() === '' || getDraft() === getSourceText(turn);
+}
+
 export function useTranslate(): TranslateModel {
+  const { t } = useI18n();
   const languages = useSettings((settings) => settings.translateLanguages);
   const playTurn = useTurnPlayback();
   const { controller, turns } = useTurns({
-    onTranscribed: setTranslateDraft,
+    onTranscribed: replaceDraft,
     onTranslated: (translatedTurn) => {
-      if (translatedTurn.mode === 'voice') playTurn(translatedTurn);
+      if (hasLanguages(translatedTurn, languages)) playTurn(translatedTurn);
     },
   });
-  const turn = turns.at(-1);
+  const latestTurn = turns.at(-1);
+  const turn = latestTurn && hasLanguages(latestTurn, languages) ? latestTurn : undefined;
+
+  function replaceDraft(transcript: string): void {
+    const previousDraft = getDraft();
+    setTranslateDraft(transcript);
+    if (previousDraft === '' || previousDraft === transcript) return;
+    showToast(t('translate.textReplaced'), {
+      label: t('common.undo'),
+      onPress: () => setTranslateDraft(previousDraft),
+    });
+  }
 
   function submitText(pair: LanguagePair, text: string): void {
     if (!canSubmitText(text, MAX_TEXT_LENGTH)) return;
     Keyboard.dismiss();
-    void controller.submitText({ ...pair, mode: 'text' }, text);
-  }
-
-  /** Tells whether the box holds nothing that the user has typed since `shownTurn`. */
-  function isDraftUnchanged(shownTurn: Turn): boolean {
-    return getDraft() === '' || getDraft() === getSourceText(shownTurn);
+    // Repeating a turn replaces it, so that a double tap adds one History entry.
+    const isRepeated = turn && hasLanguages(turn, pair) && getSourceText(turn) === text;
+    if (isRepeated) void controller.correctTurn(turn, text);
+    else void controller.submitText({ ...pair, mode: 'text' }, text);
   }
 
   function swapDirection(): void {
@@ -69,6 +90,7 @@ export function useTranslate(): TranslateModel {
 
   function startRecording(): void {
     Keyboard.dismiss();
+    if (turn?.status === 'done' && isDraftUnchanged(turn)) setTranslateDraft('');
     void controller.recordTurn({ ...languages, mode: 'voice' });
   }
 

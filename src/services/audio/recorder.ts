@@ -8,6 +8,7 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import { setAudioMode } from './audioMode';
 
@@ -41,6 +42,16 @@ const SPEECH_PRESET: RecordingOptions = {
   web: {},
 };
 
+/** Resolves to whether the recorder's next status event reports an error. */
+function waitForStopError(nativeRecorder: AudioRecorder): Promise<boolean> {
+  return new Promise((resolve) => {
+    const subscription = nativeRecorder.addListener('recordingStatusUpdate', ({ hasError }) => {
+      subscription.remove();
+      resolve(hasError);
+    });
+  });
+}
+
 function createRecorder(nativeRecorder: AudioRecorder): Recorder {
   return {
     hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
@@ -68,8 +79,12 @@ function createRecorder(nativeRecorder: AudioRecorder): Recorder {
     },
 
     async stopRecording() {
+      // Android follows every stop with an event, which is the only report of an unplayable file.
+      const hasStopError = Platform.OS === 'android' && waitForStopError(nativeRecorder);
       await nativeRecorder.stop();
-      if (!nativeRecorder.uri) throw new Error('The audio recorder produced no file.');
+      if ((await hasStopError) || !nativeRecorder.uri) {
+        throw new Error('The audio recorder produced no valid file.');
+      }
       return nativeRecorder.uri;
     },
   };

@@ -44,7 +44,7 @@ export function canRetry(turn: FailedTurn): boolean {
   return turn.sourceText !== undefined || turn.recordingUri !== undefined;
 }
 
-export function toSavedTranslation(turn: DoneTurn): SavedTranslation {
+export function createSavedTranslation(turn: DoneTurn): SavedTranslation {
   return {
     id: turn.id,
     sourceLang: turn.source,

@@ -14,7 +14,7 @@ import { playHaptic } from '../haptics';
 import type { Services } from '../ServicesProvider';
 import {
   getRecordingUri,
-  toSavedTranslation,
+  createSavedTranslation,
   type DoneTurn,
   type FailedTurn,
   type Turn,
@@ -187,7 +187,7 @@ export class TurnController {
     const turn = { id: attempt.id, ...attempt.request, ...progress };
     this.setProgress(attempt, progress);
     if (this.isLatest(attempt)) this.listeners.onTranslated?.(turn);
-    void saveToHistory(toSavedTranslation(turn));
+    void saveToHistory(createSavedTranslation(turn));
   }
 
   /** The back-translation is only an aid, so the turn stays done without it. */
