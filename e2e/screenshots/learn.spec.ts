@@ -74,11 +74,11 @@ test('The alphabets', async ({ app, page }) => {
   await app.captureScreen('kids-non-joining');
   await app.swipeRow(page.getByText('алма'));
   await expect(page.getByText('2 / 33')).toBeVisible();
-  await app.pressControl('alphabet.nextLetter');
+  await app.pressControl('alphabet.next');
   await app.captureScreen('kids');
   await app.pressControl('alphabet.medial');
   await app.captureScreen('kids-medial');
-  for (let index = 0; index < 3; index++) await app.pressControl('alphabet.nextLetter');
+  for (let index = 0; index < 3; index++) await app.pressControl('alphabet.next');
   await app.pressControl('alphabet.final');
   await app.captureScreen('kids-no-example');
 });

@@ -1,20 +1,14 @@
 import { CHARACTER_STRUCTURES } from '@tildes/domain/pinyin/character';
 import { searchCharacters } from '@tildes/domain/pinyin/characterSearch';
 
-import {
-  findCharacter,
-  getExampleWords,
-  loadCharacters,
-  loadCharacterSearchKeys,
-} from './characters';
-import { loadStrokes } from './strokes';
+import { findCharacter, loadCharacters, loadCharacterSearchKeys } from './characters';
 import { getPinyinSounds } from './syllableAudio';
 
-const characters = loadCharacters();
+const characters = loadCharacters().map(({ char }) => findCharacter(char)!);
 
 test('there are exactly 2,000 different characters', () => {
   expect(characters).toHaveLength(2000);
-  expect(new Set(characters.map(({ zh }) => zh)).size).toBe(2000);
+  expect(new Set(characters.map(({ char }) => char)).size).toBe(2000);
 });
 
 test.each([
@@ -24,21 +18,26 @@ test.each([
   ['structure', new RegExp(`^(${CHARACTER_STRUCTURES.join('|')})$`)],
   ['traditional', /^\p{Script=Han}( \p{Script=Han})*$/u],
   ['en', /^[\p{Script=Latin}\p{P} ]+$/u],
-  ['kkCyrl', /^[\p{Script=Cyrillic}\p{P} ]+$/u],
-  ['kkArab', /^[\p{Script=Arabic}\p{P} ]+$/u],
 ] as const)('every character has its %s', (attribute, pattern) => {
   expect(characters.filter((character) => !pattern.test(character[attribute] ?? ''))).toEqual([]);
+});
+
+test.each([
+  ['kkCyrl', /^[\p{Script=Cyrillic}\p{P} ]+$/u],
+  ['kkArab', /^[\p{Script=Arabic}\p{P} ]+$/u],
+] as const)('every character has its meaning in %s', (spelling, pattern) => {
+  expect(characters.filter(({ kk }) => !pattern.test(kk[spelling]))).toEqual([]);
 });
 
 test('the attributes of 药 are those of a dictionary', () => {
   expect(findCharacter('药')).toMatchObject({
     pinyin: 'yào',
     radical: '艹',
-    strokeCount: 9,
+    strokes: 9,
     wubi: 'AXQY',
     structure: 'topBottom',
     traditional: '藥',
-    kkCyrl: 'дәрі',
+    kk: { kkCyrl: 'дәрі' },
   });
 });
 
@@ -47,21 +46,19 @@ test('no meaning is a surname or a cross-reference', () => {
 });
 
 test('every stroke count equals the number of drawable strokes', () => {
-  const countDrawableStrokes = (glyph: string) =>
-    loadStrokes(glyph).filter(
-      ({ outlinePath, medianLength }) => /^M.+Z$/.test(outlinePath) && medianLength > 0,
-    ).length;
-  expect(
-    characters.filter(({ zh, strokeCount }) => countDrawableStrokes(zh) !== strokeCount),
-  ).toEqual([]);
+  const mismatches = characters.filter(
+    ({ strokes, strokeData }) =>
+      strokeData.filter(
+        ({ outlinePath, medianLength }) => /^M.+Z$/.test(outlinePath) && medianLength > 0,
+      ).length !== strokes,
+  );
+  expect(mismatches).toEqual([]);
 });
 
 test('every character has two or more example words with a meaning', () => {
   const incompleteCharacters = characters.filter(
-    (character) =>
-      getExampleWords(character).filter(
-        ({ zh, kkCyrl }) => zh.includes(character.zh) && kkCyrl !== '',
-      ).length < 2,
+    ({ char, words }) =>
+      words.filter(({ zh, kkCyrl }) => zh.includes(char) && kkCyrl !== '').length < 2,
   );
   expect(incompleteCharacters).toEqual([]);
 });
@@ -69,7 +66,7 @@ test('every character has two or more example words with a meaning', () => {
 test.each(['A', 'B'] as const)(
   'every character and example word has audio with voice %s',
   (voice) => {
-    const texts = [...characters, ...characters.flatMap(getExampleWords)];
+    const texts = characters.flatMap(({ char, pinyin, words }) => [{ zh: char, pinyin }, ...words]);
     expect(
       texts.filter(({ zh, pinyin }) => getPinyinSounds(pinyin, voice).length !== zh.length),
     ).toEqual([]);
@@ -86,7 +83,7 @@ describe('searchCharacters', () => {
       expect(
         findMatches(query)
           .slice(0, 3)
-          .map(({ zh }) => zh),
+          .map(({ char }) => char),
       ).toContain('药');
     },
   );
@@ -96,12 +93,12 @@ describe('searchCharacters', () => {
   });
 
   test('pinyin without a tone matches every tone', () => {
-    expect(findMatches('ma').map(({ zh }) => zh)).toEqual(
+    expect(findMatches('ma').map(({ char }) => char)).toEqual(
       expect.arrayContaining([...'妈麻马骂吗']),
     );
   });
 
   test('a word matches each of its characters in order', () => {
-    expect(findMatches('药店').map(({ zh }) => zh)).toEqual(['药', '店']);
+    expect(findMatches('药店').map(({ char }) => char)).toEqual(['药', '店']);
   });
 });

@@ -1,12 +1,19 @@
-import type { Character, ChineseText } from '@tildes/domain/pinyin/character';
+import type { CharacterAttributes, ChineseText } from '@tildes/domain/pinyin/character';
 import type { ExerciseSource } from '@tildes/domain/pinyin/exercises';
 
 import { findCharacterIndex } from './characterSet';
+import { loadStrokes, type Stroke } from './strokes';
+
+/** The two large fields have their own files, so that lists do not load them. */
+export interface Character extends CharacterAttributes {
+  words: ChineseText[];
+  strokeData: Stroke[];
+}
 
 /** The characters of HSK levels 1 and 2, which the list starts with. */
 const BEGINNER_CHARACTER_COUNT = 347;
 
-export function loadCharacters(): Character[] {
+export function loadCharacters(): CharacterAttributes[] {
   return require('./generated/characters/attributes.json');
 }
 
@@ -14,16 +21,18 @@ export function loadCharacterSearchKeys(): string[] {
   return require('./generated/characters/searchKeys.json');
 }
 
-export function findCharacter(glyph: string): Character | undefined {
-  return loadCharacters()[findCharacterIndex(glyph)];
-}
-
 function loadExampleWords(): ChineseText[][] {
   return require('./generated/characters/exampleWords.json');
 }
 
-export function getExampleWords({ zh }: Character): ChineseText[] {
-  return loadExampleWords()[findCharacterIndex(zh)];
+export function findCharacter(char: string): Character | undefined {
+  const index = findCharacterIndex(char);
+  if (index === -1) return undefined;
+  return {
+    ...loadCharacters()[index],
+    words: loadExampleWords()[index],
+    strokeData: loadStrokes(char),
+  };
 }
 
 function listTwoCharacterWords(words: ChineseText[]): ChineseText[] {

@@ -1,3 +1,4 @@
+import type { KazakhSpellings } from '@tildes/domain/pinyin/character';
 import type { LessonText } from '@tildes/domain/study/word';
 
 export type SceneId =
@@ -16,12 +17,14 @@ export type SceneId =
   | 'phone'
   | 'visiting';
 
-export interface DialogueLine extends LessonText {
+export interface DialogueLine extends Pick<LessonText, 'zh' | 'pinyin' | 'en'> {
+  kk: KazakhSpellings;
   speaker: 'a' | 'b';
 }
 
 export interface Dialogue {
-  id: SceneId;
+  id: string;
+  scene: SceneId;
   lines: DialogueLine[];
 }
 

@@ -2,16 +2,21 @@ import type { KazakhLanguage } from '@tildes/domain/languages';
 import type { LetterForm, LetterRange } from '@tildes/domain/study/letterForms';
 
 export interface Letter {
-  /** Lower case. It is also the letter's id. */
-  cyrillic: string;
-  /** Null for the nine letters that the Arabic script lacks. */
-  arabic: string | null;
-  /** The Cyrillic text that is read aloud for the letter. */
-  spokenText: string;
-  /** Empty for ъ and ь, as is `pinyinHint`. */
-  ipa: string;
+  /** The lower-case Cyrillic letter, which identifies the letter within its script. */
+  id: string;
+  script: 'arab' | 'cyrl';
+  /** A Cyrillic glyph has both cases: Әә. */
+  glyph: string;
+  /** Text that draws each form. Those of a Cyrillic letter are all its glyph. */
+  forms: Record<LetterForm, string>;
+  /** Empty for ъ and ь, as is `ipa`. */
   pinyinHint: string;
-  exampleIds: string[];
+  /** The Cyrillic text that is read aloud, which is also the key of its clip. */
+  audio: string;
+  /** Word ids. */
+  examples: string[];
+  ipa: string;
+  isVowel: boolean;
 }
 
 export interface FormExample {
@@ -21,20 +26,19 @@ export interface FormExample {
   picture: string;
 }
 
-export interface KidsLetter extends Pick<Letter, 'cyrillic' | 'spokenText'> {
-  arabic: string;
+export interface KidsLetter extends Letter {
   hue: number;
   /** The name of an illustration in the card's background. */
   decoration: string;
   /** The form that the card opens with. */
   defaultForm: LetterForm;
   /** Null where no word in the bank has the letter in that form. */
-  examples: Record<LetterForm, FormExample | null>;
+  formExamples: Record<LetterForm, FormExample | null>;
 }
 
-export function loadLetters(script: KazakhLanguage): Letter[] {
+export function loadLetters(language: KazakhLanguage): Letter[] {
   const letters: Letter[] = require('./generated/letters.json');
-  return script === 'kk-Arab' ? letters.filter((letter) => letter.arabic !== null) : letters;
+  return letters.filter(({ script }) => script === (language === 'kk-Arab' ? 'arab' : 'cyrl'));
 }
 
 export function loadKidsLetters(): KidsLetter[] {

@@ -34,11 +34,11 @@ describe('tables', () => {
   test.each([
     ['A', voiceA],
     ['B', voiceB],
-  ])('voice %s has its own clip for every item', (_, { clips }) => {
-    expect(items.filter(({ text }) => !(getSpokenSyllable(text) in clips))).toEqual([]);
+  ] as const)('voice %s has its own clip for every item', (voice, { clips }) => {
+    expect(items.filter((item) => !(item[`audio${voice}`] in clips))).toHaveLength(0);
   });
 
-  test('voice A stands in for a syllable that voice B lacks', () => {
+  test('voice A is the fallback for a syllable that voice B lacks', () => {
     expect(getPinyinSounds('nǚ', 'B')).toMatchObject([
       { clip: { byteOffset: voiceA.clips.nǚ[1] } },
     ]);
@@ -60,7 +60,7 @@ describe('textbook', () => {
       ...[...page.letters, ...page.syllables].map(getSpokenSyllable),
       ...[...page.words, ...page.rhyme].flatMap(({ pinyin }) => pinyin.split(' ')),
     ]);
-    expect(syllables.filter(isSilent)).toEqual([]);
+    expect(syllables.filter(isSilent)).toHaveLength(0);
   });
 
   test('every picture is bundled', () => {
@@ -68,7 +68,7 @@ describe('textbook', () => {
       ...scene.pictures,
       ...words.map(({ picture }) => picture),
     ]);
-    expect(names.filter((name) => !getPinyinIllustration(name))).toEqual([]);
+    expect(names.filter((name) => !getPinyinIllustration(name))).toHaveLength(0);
   });
 });
 
@@ -78,7 +78,7 @@ describe('blending', () => {
 
   test('every step has audio', () => {
     const syllables = new Set(blends.flatMap(listBlendSteps).map(({ syllable }) => syllable));
-    expect([...syllables].filter(isSilent)).toEqual([]);
+    expect([...syllables].filter(isSilent)).toHaveLength(0);
   });
 
   test('the parts are heard apart and then together', () => {

@@ -12,7 +12,7 @@ function loadVoice(voice: PinyinVoice): [index: AudioIndex, packs: number[]] {
     : [require('./generated/audio/pinyinB.json'), [require('./generated/audio/pinyinB-0.mp3')]];
 }
 
-/** Voice A has every syllable, so it stands in for the few that voice B lacks. */
+/** Voice A has every syllable, so it is the fallback for the few that voice B lacks. */
 function findSyllableClip(syllable: string, voice: PinyinVoice): AudioClip | null {
   return findAudioClip(...loadVoice(voice), syllable) ?? findAudioClip(...loadVoice('A'), syllable);
 }

@@ -1,5 +1,5 @@
 import type { Word } from '@tildes/domain/study/word';
-import { searchWords } from '@tildes/domain/study/wordSearch';
+import { searchItems } from '@tildes/domain/study/wordSearch';
 
 let wordsById: Map<string, Word> | undefined;
 
@@ -14,5 +14,10 @@ export function findWord(id: string): Word | undefined {
 }
 
 export function searchWordBank(query: string): Word[] {
-  return searchWords(loadWords(), require('./generated/wordSearchKeys.json'), query);
+  const searchKeys: string[] = require('./generated/wordSearchKeys.json');
+  return searchItems(loadWords(), searchKeys, query, ({ kkCyrl, kkArab, pinyin }) => [
+    kkCyrl,
+    kkArab,
+    pinyin,
+  ]);
 }

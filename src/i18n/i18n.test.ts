@@ -37,6 +37,10 @@ test.each([
   expect(formatMessage(language, 'history.unreadable', { count: 1 })).toBe(expected);
 });
 
+test.each(['kk-Arab', 'kk-Cyrl', 'zh'] as const)('the weekday names in %s differ', (language) => {
+  expect(new Set(formatMessage(language, 'learn.weekdayNames').split('|')).size).toBe(7);
+});
+
 test("a user's text is inserted as it is", () => {
   const text = '<b> $& {{text}} $t(common:back)';
   expect(formatMessage('en', 'speech.backTranslation', { text })).toBe(`Translated back: ${text}`);

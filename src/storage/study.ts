@@ -58,13 +58,12 @@ export function toggleFavouriteWord(wordId: string): void {
   void wordProgressRepository.saveRecord({ ...progress, favourite: !progress.favourite });
 }
 
-/** Records the check-in of `date`, or raises its word count, if the daily goal is met. */
+/** Records the check-in of `date` if the daily goal is met, or raises an existing one's count. */
 export function recordCheckIn(date: LocalDate): void {
   const wordsStudied = countStudiedWords(wordProgressRepository.store.getState().records, date);
-  const recordedCount = findCheckIn(date)?.wordsStudied ?? 0;
-  if (wordsStudied >= getSettings().dailyGoal && wordsStudied > recordedCount) {
-    void checkInRepository.saveRecord({ date, wordsStudied });
-  }
+  const checkIn = findCheckIn(date);
+  const requiredCount = checkIn ? checkIn.wordsStudied + 1 : getSettings().dailyGoal;
+  if (wordsStudied >= requiredCount) void checkInRepository.saveRecord({ date, wordsStudied });
 }
 
 /** Returns a function that undoes the grade, and the check-in if this grade recorded it. */

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { loadExerciseSource } from '@/content/characters';
@@ -70,6 +71,16 @@ describe('textbook', () => {
     expect(screen.getByRole('button', { selected: true })).toHaveTextContent('p');
   });
 
+  test('the screen stays on during the reading', async () => {
+    await startReading();
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('a link to a page that does not exist opens the first', async () => {
+    await openLesson('textbook/1.5');
+    expect(screen.getByText('Lesson 1')).toBeOnTheScreen();
+  });
+
   test('turning the page stops the reading', async () => {
     const adapters = await startReading();
     await pressControl('Next page');
@@ -116,6 +127,12 @@ describe('exercises', () => {
     await finishRound(2);
     expect(screen.getByText('8 / 10')).toBeOnTheScreen();
     expect(screen.getAllByText(/^You chose/)).toHaveLength(2);
+  });
+
+  test('a double tap on the last "Continue" leaves the score screen open', async () => {
+    await finishRound(0);
+    await pressControl('New questions');
+    expect(screen.getByText('No mistakes!')).toBeOnTheScreen();
   });
 
   test('a result is listed after a restart', async () => {

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import type { Character, CharacterStructure, ChineseText } from '@tildes/domain/pinyin/character';
+import type {
+  CharacterAttributes,
+  CharacterStructure,
+  ChineseText,
+} from '@tildes/domain/pinyin/character';
 import { createCharacterSearchKey } from '@tildes/domain/pinyin/characterSearch';
 import { getTone, removeToneMarks } from '@tildes/domain/pinyin/tones';
 import cnchar from 'cnchar';
@@ -48,7 +52,7 @@ function findEnglishMeaning({ zh, pinyin }: ChineseText, traditional: string): s
   );
 }
 
-function createCharacters(rows: CharacterRow[]): Character[] {
+function createCharacters(rows: CharacterRow[]): CharacterAttributes[] {
   loadDictionary();
   cnchar.use(radicalPlugin);
   const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
@@ -56,16 +60,19 @@ function createCharacters(rows: CharacterRow[]): Character[] {
 
   return rows.map((row) => {
     const text = createChineseText(row);
-    const traditional = row.traditional || convertToTraditional(row.zh);
-    const [{ radical, struct }] = cnchar.radical(row.zh);
+    const { zh, pinyin, ...kk } = text;
+    const traditional = row.traditional || convertToTraditional(zh);
+    const [{ radical, struct }] = cnchar.radical(zh);
     return {
-      ...text,
-      en: row.en || findEnglishMeaning(text, traditional),
+      char: zh,
+      pinyin,
       radical: row.radical || radical,
-      strokeCount: readStrokeData(row.zh).strokes.length,
-      wubi: wubiCodes[row.zh],
+      strokes: readStrokeData(zh).strokes.length,
+      wubi: wubiCodes[zh],
       structure: (row.structure as CharacterStructure) || STRUCTURES_BY_NAME[struct],
       traditional,
+      en: row.en || findEnglishMeaning(text, traditional),
+      kk,
     };
   });
 }
@@ -79,6 +86,6 @@ export function buildCharacters(): void {
   );
   writeJsonArray(
     'src/content/generated/characters/glyphs.json',
-    characters.map(({ zh }) => zh),
+    characters.map(({ char }) => char),
   );
 }

@@ -9,14 +9,14 @@ export function readDialogueRows(): (ParallelText & { scene: string; speaker: st
 
 export function buildDialogues(): void {
   const rows = readDialogueRows();
-  const dialogues = [...new Set(rows.map((row) => row.scene))].map((id) => ({
-    id,
+  const dialogues = [...new Set(rows.map((row) => row.scene))].map((scene) => ({
+    id: scene,
+    scene,
     lines: rows
-      .filter((row) => row.scene === id)
+      .filter((row) => row.scene === scene)
       .map(({ speaker, kk, zh, en }) => ({
         speaker,
-        kkCyrl: kk,
-        kkArab: localizeKazakh(kk, 'kk-Arab'),
+        kk: { kkCyrl: kk, kkArab: localizeKazakh(kk, 'kk-Arab') },
         zh,
         pinyin: createPinyin(zh),
         en,

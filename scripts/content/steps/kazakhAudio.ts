@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { applyRegionalTerms } from '@tildes/domain/script/regionalTerms';
 import { writeAudioPacks } from '../audioPacks';
 import { respellForSynthesis } from '../respellForSynthesis';
+import { runProgram } from '../runProgram';
 import { readPhrasebook, readWordRows } from '../sourceTables';
 import { readDialogueRows } from './dialogues';
 import { readLetterRows } from './letters';
@@ -24,19 +22,10 @@ const SETTINGS = {
   lame: '--quiet -t -m m -b 24 --resample 16 - -',
 };
 
-async function pipeThrough(
-  command: string,
-  options: string,
-  input: string | Buffer,
-): Promise<Buffer> {
-  const execution = promisify(execFile)(command, options.split(' '), { encoding: 'buffer' });
-  execution.child.stdin?.end(input);
-  return (await execution).stdout;
-}
-
 async function synthesizeClip({ text, wordsPerMinute }: Utterance): Promise<Buffer> {
-  const wave = await pipeThrough('espeak-ng', `${SETTINGS.espeak} -s ${wordsPerMinute}`, text);
-  return pipeThrough('lame', SETTINGS.lame, wave);
+  const parameters = `${SETTINGS.espeak} -s ${wordsPerMinute}`.split(' ');
+  const wave = await runProgram('espeak-ng', parameters, text);
+  return runProgram('lame', SETTINGS.lame.split(' '), wave);
 }
 
 /** The key of each utterance is its Cyrillic text. */

@@ -1,5 +1,5 @@
 import { convertWordToArabic } from '@tildes/domain/script/wordToArabic';
-import type { LetterForm } from '@tildes/domain/study/letterForms';
+import { LETTER_FORMS, shapeLetter, type LetterForm } from '@tildes/domain/study/letterForms';
 import type { Word } from '@tildes/domain/study/word';
 import type { FormExample, KidsLetter, Letter } from '../../../src/content/letters';
 import { readTable, writeJsonArray } from '../files';
@@ -13,6 +13,8 @@ type Candidate = Word & { picture: string };
 
 /** The isolated form comes last, so that it takes a word that no other form shows. */
 const FORM_PRIORITY: LetterForm[] = ['initial', 'medial', 'final', 'isolated'];
+
+const VOWELS = 'аәеёиоөұүыіэюя';
 
 export function readLetterRows(): LetterRow[] {
   return readTable('letters.tsv');
@@ -29,7 +31,7 @@ function listCandidates(words: Word[]): Candidate[] {
   return pictureRows.map(({ word, picture }) => ({ ...getWord(words, word), picture }));
 }
 
-function selectExamples(letter: string, candidates: Candidate[]): KidsLetter['examples'] {
+function selectExamples(letter: string, candidates: Candidate[]): KidsLetter['formExamples'] {
   const usedIds = new Set<string>();
   const entries = FORM_PRIORITY.map((form) => {
     const matches = candidates.flatMap((word): FormExample[] => {
@@ -43,40 +45,51 @@ function selectExamples(letter: string, candidates: Candidate[]): KidsLetter['ex
   return Object.fromEntries(entries);
 }
 
-function createKidsLetter(row: KidsRow & LetterRow, candidates: Candidate[]): KidsLetter {
-  const examples = selectExamples(row.letter, candidates);
-  const defaultForm = FORM_PRIORITY.find((form) => examples[form] !== null);
-  if (!defaultForm) throw new Error(`letters-pictures.tsv has no word with "${row.letter}".`);
+function createLetter(row: LetterRow, script: Letter['script'], words: Word[]): Letter {
+  const { letter } = row;
+  const glyph = script === 'arab' ? convertWordToArabic(letter) : letter.toUpperCase() + letter;
+  const formEntries = LETTER_FORMS.map((form) => [
+    form,
+    script === 'arab' ? shapeLetter(glyph, form) : glyph,
+  ]);
   return {
-    cyrillic: row.letter,
-    arabic: convertWordToArabic(row.letter),
-    spokenText: row.spoken,
-    hue: Number(row.hue),
-    decoration: row.decoration,
-    defaultForm,
-    examples,
+    id: letter,
+    script,
+    glyph,
+    forms: Object.fromEntries(formEntries),
+    pinyinHint: row.pinyin,
+    audio: row.spoken,
+    examples: row.examples.split('|').map((spelling) => getWord(words, spelling).id),
+    ipa: row.ipa,
+    isVowel: VOWELS.includes(letter),
   };
+}
+
+function createKidsLetter(letter: Letter, row: KidsRow, candidates: Candidate[]): KidsLetter {
+  const formExamples = selectExamples(letter.id, candidates);
+  const defaultForm = FORM_PRIORITY.find((form) => formExamples[form] !== null);
+  if (!defaultForm) throw new Error(`letters-pictures.tsv has no word with "${letter.id}".`);
+  return { ...letter, hue: Number(row.hue), decoration: row.decoration, defaultForm, formExamples };
 }
 
 export function buildLetters(): void {
   const words = createWords();
   const candidates = listCandidates(words);
-  const kidsRows = readTable<KidsRow>('letters-kids.tsv');
-  const kidsLetters = readLetterRows().flatMap((row) => {
-    const kidsRow = kidsRows.find(({ letter }) => letter === row.letter);
-    return kidsRow ? [createKidsLetter({ ...row, ...kidsRow }, candidates)] : [];
-  });
-  const letters = readLetterRows().map((row): Letter => ({
-    cyrillic: row.letter,
-    arabic: kidsLetters.find(({ cyrillic }) => cyrillic === row.letter)?.arabic ?? null,
-    spokenText: row.spoken,
-    ipa: row.ipa,
-    pinyinHint: row.pinyin,
-    exampleIds: row.examples.split('|').map((spelling) => getWord(words, spelling).id),
-  }));
-  const pictureNames = kidsLetters.flatMap(({ decoration, examples }) => [
+  const rows = readLetterRows();
+  // The kids alphabet lists exactly the letters that the Arabic script has.
+  const kidsRows = Object.fromEntries(
+    readTable<KidsRow>('letters-kids.tsv').map((row) => [row.letter, row]),
+  );
+  const arabicLetters = rows
+    .filter((row) => row.letter in kidsRows)
+    .map((row) => createLetter(row, 'arab', words));
+  const letters = [...arabicLetters, ...rows.map((row) => createLetter(row, 'cyrl', words))];
+  const kidsLetters = arabicLetters.map((letter) =>
+    createKidsLetter(letter, kidsRows[letter.id], candidates),
+  );
+  const pictureNames = kidsLetters.flatMap(({ decoration, formExamples }) => [
     decoration,
-    ...Object.values(examples).flatMap((example) => example?.picture ?? []),
+    ...Object.values(formExamples).flatMap((example) => example?.picture ?? []),
   ]);
   writeJsonArray('src/content/generated/letters.json', letters);
   writeJsonArray('src/content/generated/kidsLetters.json', kidsLetters);

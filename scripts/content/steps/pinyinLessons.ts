@@ -4,6 +4,7 @@ import type {
   TextbookPage,
   TextbookScene,
 } from '@tildes/domain/pinyin/lessons';
+import { getSpokenSyllable } from '@tildes/domain/pinyin/syllables';
 
 import { readCharacterRows } from '../chinese/characterRows';
 import { createChineseText, createKazakhSpellings } from '../chinese/chineseText';
@@ -25,9 +26,14 @@ function createItems(): PinyinItem[] {
       const exampleRow = characterRows.find((row) => row.zh === example);
       if (!exampleRow)
         throw new Error(`The example ${example} of "${text}" is not in characters.tsv.`);
+      // Only in the table of tones does the absence of a mark mean the neutral tone.
+      const syllable = kind === 'tone' ? text : getSpokenSyllable(text);
       return {
+        id: `${kind}/${text}`,
         kind,
         text,
+        audioA: syllable,
+        audioB: syllable,
         approximation: createKazakhSpellings(approximation),
         hint: createKazakhSpellings(kk),
         example: createChineseText(exampleRow),

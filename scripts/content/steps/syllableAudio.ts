@@ -1,13 +1,12 @@
-import { execFile } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 
 import { applyTone, getTone, type Tone } from '@tildes/domain/pinyin/tones';
 
 import { writeAudioPacks } from '../audioPacks';
 import { convertZhuyinToPinyin } from '../chinese/zhuyin';
 import { readTable } from '../files';
+import { runProgram } from '../runProgram';
 
 interface ClipInput {
   /** The sox inputs to concatenate: paths, or commands that start with "|". */
@@ -79,12 +78,6 @@ function createClipInputs(voice: string, paths: Record<string, string>): Record<
     }
   }
   return inputs;
-}
-
-async function runProgram(name: string, parameters: string[], input?: Buffer): Promise<Buffer> {
-  const execution = promisify(execFile)(name, parameters, { encoding: 'buffer' });
-  execution.child.stdin?.end(input);
-  return (await execution).stdout;
 }
 
 async function encodeClip({ sources, effects }: ClipInput): Promise<Buffer> {

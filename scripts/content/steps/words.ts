@@ -18,6 +18,7 @@ export function createWords(): Word[] {
     pinyin: pinyinById.get(id) ?? createPinyin(zh),
     en,
     category: tableName as WordCategory,
+    audio: kk,
     level: Number(level),
   }));
 }

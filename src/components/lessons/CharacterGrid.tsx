@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ChineseText } from '@tildes/domain/pinyin/character';
+import type { CharacterAttributes } from '@tildes/domain/pinyin/character';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -15,16 +15,19 @@ import { Tile } from '../Tile';
 /** Fits the longest syllable, zhuàng, at the default font size. */
 const MIN_COLUMN_WIDTH = 66;
 
-const CharacterTile = memo(function CharacterTile({ zh, pinyin }: ChineseText): ReactNode {
+const CharacterTile = memo(function CharacterTile({
+  char,
+  pinyin,
+}: CharacterAttributes): ReactNode {
   const fontScale = useFontScale();
   return (
     <Tile
-      aria-label={`${zh} ${pinyin}`}
-      onPress={() => router.push({ pathname: '/learn/characters/[char]', params: { char: zh } })}
+      aria-label={`${char} ${pinyin}`}
+      onPress={() => router.navigate({ pathname: '/learn/characters/[char]', params: { char } })}
       style={styles.tile}
     >
       <AppText language="zh" variant="result" weight="500" fixedSize={28 * fontScale}>
-        {zh}
+        {char}
       </AppText>
       <AppText
         language="en"
@@ -39,7 +42,7 @@ const CharacterTile = memo(function CharacterTile({ zh, pinyin }: ChineseText): 
 });
 
 /** Characters that open their details. Chinese runs left to right in every interface language. */
-export function CharacterGrid({ characters }: { characters: ChineseText[] }): ReactNode {
+export function CharacterGrid({ characters }: { characters: CharacterAttributes[] }): ReactNode {
   const gridWidth = useWindowDimensions().width - 2 * SPACING.md;
   const columnCount = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * useFontScale()));
   return (
@@ -48,7 +51,7 @@ export function CharacterGrid({ characters }: { characters: ChineseText[] }): Re
         key={columnCount}
         data={characters}
         numColumns={columnCount}
-        keyExtractor={({ zh }) => zh}
+        keyExtractor={({ char }) => char}
         renderItem={({ item }) => <CharacterTile {...item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

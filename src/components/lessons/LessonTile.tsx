@@ -17,7 +17,7 @@ import { Tile } from '../Tile';
 
 const WELL_SIZE = 42;
 /** Fits the longest word of a title at the default font size. Larger text gets one column. */
-const MIN_TITLE_WIDTH = { kazakh: 112, other: 86 };
+const MIN_TITLE_WIDTH = { cyrillic: 112, other: 86 };
 const PADDING = 10;
 
 interface LessonTileProps {
@@ -42,7 +42,7 @@ export function LessonTile({
   const backgroundColor = useColors()[tint];
   const systemScale = Math.min(useWindowDimensions().fontScale, MAX_SYSTEM_FONT_SCALE);
   const titleWidth =
-    MIN_TITLE_WIDTH[language === 'kk-Cyrl' ? 'kazakh' : 'other'] * useFontScale() * systemScale;
+    MIN_TITLE_WIDTH[language === 'kk-Cyrl' ? 'cyrillic' : 'other'] * useFontScale() * systemScale;
   const gridStyle = { flexGrow: 1, flexBasis: WELL_SIZE + 3 * PADDING + titleWidth };
 
   return (

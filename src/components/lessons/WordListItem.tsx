@@ -17,7 +17,7 @@ import { EnglishMeaning } from './EnglishMeaning';
 import { getSpelling, KazakhText } from './KazakhText';
 
 export function openWord({ id }: Word): void {
-  router.push({ pathname: '/learn/words/[id]', params: { id } });
+  router.navigate({ pathname: '/learn/words/[id]', params: { id } });
 }
 
 interface WordListItemProps {
@@ -46,6 +46,8 @@ export function WordListItem({ word, script, getSounds }: WordListItemProps): Re
       </Touchable>
       <PlayButton
         variant="plain"
+        // A list recycles this component for other words, so the playback belongs to the word.
+        sharedId={word.id}
         label={t('learn.playWord', { word: getSpelling(word, script) })}
         getSounds={getSounds}
       />

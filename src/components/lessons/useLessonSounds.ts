@@ -1,5 +1,4 @@
-import type { ChineseText } from '@tildes/domain/pinyin/character';
-import type { LessonText } from '@tildes/domain/study/word';
+import type { LessonText, Word } from '@tildes/domain/study/word';
 
 import { findKazakhClip } from '@/content/kazakhAudio';
 import { getPinyinSounds } from '@/content/syllableAudio';
@@ -10,13 +9,15 @@ import { getSettings } from '@/storage/settings';
 const REPEAT_PAUSE_MS = 900;
 const LANGUAGE_PAUSE: Sound = { kind: 'pause', durationMs: 300 };
 
+type SpokenChinese = Pick<LessonText, 'zh' | 'pinyin'>;
+
 interface LessonSounds {
   getKazakhSounds: (cyrillic: string) => Sound[];
-  getChineseSounds: (text: ChineseText) => Sound[];
-  getBilingualSounds: (text: LessonText) => Sound[];
+  getChineseSounds: (text: SpokenChinese) => Sound[];
+  getBilingualSounds: (word: Word) => Sound[];
 }
 
-/** Lessons always sound: bundled audio is used for a language whose device voice is missing. */
+/** Falls back to bundled audio for a language whose device voice is missing. */
 export function useLessonSounds(): LessonSounds {
   const hasKazakhVoice = useVoiceStatus('kk-Cyrl') === 'installed';
   const hasChineseVoice = useVoiceStatus('zh') === 'installed';
@@ -27,14 +28,14 @@ export function useLessonSounds(): LessonSounds {
     return [clip ? { kind: 'clip', clip } : { kind: 'speech', text, language: 'kk-Cyrl' }];
   }
 
-  function getChineseSounds({ zh, pinyin }: ChineseText): Sound[] {
+  function getChineseSounds({ zh, pinyin }: SpokenChinese): Sound[] {
     return hasChineseVoice
       ? [{ kind: 'speech', text: zh, language: 'zh' }]
       : getPinyinSounds(pinyin);
   }
 
-  function getBilingualSounds(text: LessonText): Sound[] {
-    return [...getKazakhSounds(text.kkCyrl), LANGUAGE_PAUSE, ...getChineseSounds(text)];
+  function getBilingualSounds(word: Word): Sound[] {
+    return [...getKazakhSounds(word.audio), LANGUAGE_PAUSE, ...getChineseSounds(word)];
   }
 
   return { getKazakhSounds, getChineseSounds, getBilingualSounds };

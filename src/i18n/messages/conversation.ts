@@ -17,13 +17,13 @@ export const conversation = {
   otherSpeaking: {
     en: 'The other person is speaking…',
     zh: '对方正在说话…',
-    kk: 'Қарсы жақ сөйлеп жатыр…',
+    kk: 'Сұхбаттасыңыз сөйлеп жатыр…',
     ru: 'Собеседник говорит…',
   },
   otherFailed: {
     en: 'That did not come through. Please wait.',
     zh: '这句话没能翻译，请稍等。',
-    kk: 'Бұл сөз аударылмады. Күте тұрыңыз.',
+    kk: 'Бұл сөйлем аударылмады. Күте тұрыңыз.',
     ru: 'Перевести не удалось. Подождите.',
   },
   typeInstead: { en: 'Type instead', zh: '改用打字', kk: 'Теріп жазу', ru: 'Ввести текст' },

@@ -9,9 +9,9 @@ export const help = {
     kk: 'Аудармаға сенуге бола ма?',
   },
   'answer-trust': {
-    en: 'Machine translation can be wrong, even without a warning. Read the translation back under the result, and ask the doctor to write down doses and amounts.',
+    en: 'Machine translation can be wrong, even without a warning. Check the line “Translated back” under the result, and ask the doctor to write down doses and amounts.',
     zh: '机器翻译可能出错，即使没有出现警告。请查看译文下方的回译，并请医生把剂量和金额写下来。',
-    kk: 'Ескерту шықпаса да, машина аудармасы қате болуы мүмкін. Нәтиженің астындағы кері аударманы оқыңыз, дәрі мөлшері мен соманы дәрігерге жаздырып алыңыз.',
+    kk: 'Ескерту шықпаса да, машиналық аударма қате болуы мүмкін. Нәтиженің астындағы кері аударманы оқыңыз, дәрі мөлшері мен соманы дәрігерге жаздырып алыңыз.',
   },
   'question-voice': {
     en: 'Why is Kazakh not read aloud?',

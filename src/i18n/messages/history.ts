@@ -9,7 +9,11 @@ export const history = {
     kk: 'Аудармаларыңыз осында, тек осы телефонда сақталады.',
   },
   startTranslating: { en: 'Start translating', zh: '开始翻译', kk: 'Аударуды бастау' },
-  noFavourites: { en: 'No favourites yet.', zh: '还没有收藏。', kk: 'Әзірге таңдаулы жоқ.' },
+  noFavourites: {
+    en: 'No favourites yet.',
+    zh: '还没有收藏。',
+    kk: 'Әзірге таңдаулы аударма жоқ.',
+  },
   noFavouritesHint: {
     en: 'Tap the star on a translation to keep it here.',
     zh: '点一下译文上的星标，就能收藏到这里。',

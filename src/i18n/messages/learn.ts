@@ -1,8 +1,6 @@
 import type { Catalogue } from '../catalogue';
 
 export const learn = {
-  kazakh: { en: 'Kazakh', zh: '哈萨克语', kk: 'Қазақ тілі' },
-  chinese: { en: 'Chinese', zh: '汉语', kk: 'Қытай тілі' },
   dailyStudy: { en: 'Daily Study', zh: '每日学习', kk: 'Күнделікті сабақ' },
   start: { en: 'Start', zh: '开始学习', kk: 'Бастау' },
   continue: { en: 'Continue', zh: '继续学习', kk: 'Жалғастыру' },
@@ -27,7 +25,7 @@ export const learn = {
     en: 'M|T|W|T|F|S|S',
     zh: '一|二|三|四|五|六|日',
     kk: 'Дс|Сс|Ср|Бс|Жм|Сб|Жс',
-    kkArab: 'د|س|س|ب|ج|س|ج',
+    kkArab: 'دۇ|سە|سا|بە|جۇ|سن|جە',
   },
   previousMonth: { en: 'Previous month', zh: '上个月', kk: 'Алдыңғы ай' },
   nextMonth: { en: 'Next month', zh: '下个月', kk: 'Келесі ай' },

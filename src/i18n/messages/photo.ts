@@ -2,7 +2,7 @@ import type { Catalogue } from '../catalogue';
 
 export const photo = {
   title: { en: 'Photo', zh: '拍照翻译', kk: 'Сурет' },
-  mode: { en: 'Kind of photo', zh: '照片类型', kk: 'Сурет түрі' },
+  mode: { en: 'Photo type', zh: '照片类型', kk: 'Сурет түрі' },
   'mode-general': { en: 'General', zh: '通用', kk: 'Жалпы' },
   'mode-lab': { en: 'Lab report', zh: '化验单', kk: 'Талдау қағазы' },
   'mode-bill': { en: 'Medical bill', zh: '医疗账单', kk: 'Емдеу шоты' },
@@ -102,7 +102,7 @@ export const photo = {
   'flag-low': { en: '↓ Low', zh: '↓ 偏低', kk: '↓ Төмен' },
   'flag-normal': { en: 'Normal', zh: '正常', kk: 'Қалыпты' },
   checkPhoto: { en: 'Check the photo', zh: '请核对原图', kk: 'Суретті қараңыз' },
-  machineTranslated: { en: 'Machine translation', zh: '机器翻译', kk: 'Машина аудармасы' },
+  machineTranslated: { en: 'Machine translation', zh: '机器翻译', kk: 'Машиналық аударма' },
   printedTotal: { en: 'Total on the bill', zh: '账单合计', kk: 'Шоттағы жалпы сома' },
   summedTotal: { en: 'Sum of the items', zh: '各项之和', kk: 'Тармақтар қосындысы' },
   mismatch: {

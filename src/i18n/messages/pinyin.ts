@@ -56,12 +56,12 @@ export const pinyin = {
   textbookCaption: {
     en: '{{count}} picture lessons. Tap to hear.',
     zh: '{{count}} 课，点哪里读哪里。',
-    kk: '{{count}} суретті сабақ. Түртіп тыңдаңыз.',
+    kk: '{{count}} суретті сабақ. Басып тыңдаңыз.',
   },
   lesson: { en: 'Lesson {{number}}', zh: '第 {{number}} 课', kk: '{{number}}-сабақ' },
   readPage: { en: 'Read the page', zh: '朗读本页', kk: 'Бетті оқу' },
-  previousPage: { en: 'Previous page', zh: '上一页', kk: 'Алдыңғы бет' },
-  nextPage: { en: 'Next page', zh: '下一页', kk: 'Келесі бет' },
+  previous: { en: 'Previous page', zh: '上一页', kk: 'Алдыңғы бет' },
+  next: { en: 'Next page', zh: '下一页', kk: 'Келесі бет' },
   'exercise-fill': { en: 'Fill in the blank', zh: '拼音填空', kk: 'Толықтыру' },
   'exercise-recognise': { en: 'Pick the word', zh: '看拼音选词', kk: 'Сөзді табу' },
   'prompt-fill': {
@@ -86,7 +86,7 @@ export const pinyin = {
   'verdict-good': { en: 'Well done!', zh: '真不错！', kk: 'Жарайсыз!' },
   'verdict-weak': { en: 'Keep practising', zh: '继续加油', kk: 'Жаттыға беріңіз' },
   mistakes: { en: 'Listen to these again', zh: '再听听这些错题', kk: 'Мыналарды қайта тыңдаңыз' },
-  yourAnswer: { en: 'You chose {{answer}}', zh: '你选了 {{answer}}', kk: 'Жауабыңыз: {{answer}}' },
+  yourAnswer: { en: 'You chose {{answer}}', zh: '您选了 {{answer}}', kk: 'Жауабыңыз: {{answer}}' },
   newRound: { en: 'New questions', zh: '再来一组', kk: 'Жаңа сұрақтар' },
   results: { en: 'Recent results', zh: '最近成绩', kk: 'Соңғы нәтижелер' },
 } satisfies Catalogue;

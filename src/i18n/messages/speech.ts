@@ -124,7 +124,7 @@ export const speech = {
     ru: 'Не удалось перевести, повторите',
   },
   unverifiedForSpeaker: {
-    en: 'A number or a “not” may be wrong here. Say it again in shorter words.',
+    en: 'A number or a “not” may be wrong here. Say it again in a shorter sentence.',
     zh: '这句译文的数字或否定可能有误，请换个简短的说法。',
     kk: 'Аудармада сан немесе болымсыздық қате болуы мүмкін. Қысқарақ етіп қайта айтыңыз.',
     ru: 'В переводе может быть неверное число или отрицание. Скажите иначе и короче.',

@@ -6,7 +6,7 @@ export const words = {
   searchPlaceholder: {
     en: 'Kazakh, Chinese or pinyin',
     zh: '哈萨克语、汉字或拼音',
-    kk: 'Сөз немесе пиньин',
+    kk: 'Сөз немесе пиньинь',
   },
   wordCount: {
     en: { one: '{{total}} word', other: '{{total}} words' },
@@ -14,14 +14,17 @@ export const words = {
     kk: '{{total}} сөз',
   },
   category: { en: 'Category', zh: '分类', kk: 'Тақырып' },
-  noFavourites: { en: 'No favourite words yet', zh: '还没有收藏的词', kk: 'Таңдаулы сөз әлі жоқ' },
+  noFavourites: {
+    en: 'No favourite words yet',
+    zh: '还没有收藏的词',
+    kk: 'Әзірге таңдаулы сөз жоқ',
+  },
   noFavouritesHint: {
     en: 'Open a word and tap the star to keep it here.',
     zh: '打开一个词，点星标即可收藏。',
     kk: 'Сөзді ашып, жұлдызшаны бассаңыз, осында сақталады.',
   },
   showAll: { en: 'Show all words', zh: '查看全部词语', kk: 'Барлық сөзді көрсету' },
-  characters: { en: 'Characters', zh: '汉字', kk: 'Иероглифтер' },
   'status-new': { en: 'New', zh: '新词', kk: 'Жаңа сөз' },
   'status-learning': { en: 'Learning', zh: '学习中', kk: 'Жатталуда' },
   'status-known': { en: 'Mastered', zh: '已掌握', kk: 'Меңгерілді' },

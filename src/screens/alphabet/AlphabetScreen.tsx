@@ -13,7 +13,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { SPACING } from '@/theme/tokens';
 
-import { getGlyph, isVowel, useAlphabetScript } from './letterDisplay';
+import { useAlphabetScript } from './useAlphabetScript';
 
 export function AlphabetScreen(): ReactNode {
   const { t } = useI18n();
@@ -23,25 +23,25 @@ export function AlphabetScreen(): ReactNode {
     <Screen header={<LessonHeader title={t(`alphabet.title-${script}`)} />}>
       <DirectionView direction={script === 'kk-Arab' ? 'rtl' : 'ltr'} style={styles.grid}>
         {loadLetters(script).map((letter) => (
-          <View key={letter.cyrillic} style={styles.cell}>
+          <View key={letter.id} style={styles.cell}>
             <Tile
-              aria-label={getGlyph(letter, script) ?? undefined}
+              aria-label={letter.glyph}
               onPress={() =>
                 router.navigate({
                   pathname: '/learn/alphabet/[script]/[letter]',
-                  params: { script, letter: letter.cyrillic },
+                  params: { script, letter: letter.id },
                 })
               }
-              style={[styles.tile, isVowel(letter) && styles.vowel]}
+              style={[styles.tile, letter.isVowel && styles.vowel]}
             >
               <AppText
                 language={script}
                 variant="result"
                 fixedSize={25}
-                color={isVowel(letter) ? 'accent' : 'text'}
+                color={letter.isVowel ? 'accent' : 'text'}
                 align="center"
               >
-                {getGlyph(letter, script)}
+                {letter.glyph}
               </AppText>
               <AppText language="en" variant="caption" color="textSecondary" align="center">
                 {letter.ipa || '–'}

@@ -1,26 +1,22 @@
-import {
-  joinsNextLetter,
-  LETTER_FORMS,
-  shapeLetter,
-  type LetterForm,
-} from '@tildes/domain/study/letterForms';
+import { joinsNextLetter, LETTER_FORMS, type LetterForm } from '@tildes/domain/study/letterForms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DirectionView } from '@/components/DirectionView';
 import { Tile } from '@/components/Tile';
+import type { Letter } from '@/content/letters';
 import { useI18n } from '@/i18n/useI18n';
 import { SPACING } from '@/theme/tokens';
 
 interface FormSelectorProps {
-  glyph: string;
+  letter: Letter;
   selectedForm: LetterForm;
   onSelect: (form: LetterForm) => void;
 }
 
 /** The four forms of a letter, from right to left as they stand in a word. */
-export function FormSelector({ glyph, selectedForm, onSelect }: FormSelectorProps): ReactNode {
+export function FormSelector({ letter, selectedForm, onSelect }: FormSelectorProps): ReactNode {
   const { t } = useI18n();
   return (
     <View style={styles.selector}>
@@ -44,7 +40,7 @@ export function FormSelector({ glyph, selectedForm, onSelect }: FormSelectorProp
                 color={isSelected ? 'error' : 'text'}
                 align="center"
               >
-                {shapeLetter(glyph, form)}
+                {letter.forms[form]}
               </AppText>
               <AppText variant="caption" fixedSize={12} color="textSecondary" align="center">
                 {t(`alphabet.${form}`)}
@@ -53,7 +49,7 @@ export function FormSelector({ glyph, selectedForm, onSelect }: FormSelectorProp
           );
         })}
       </DirectionView>
-      {!joinsNextLetter(glyph) && (
+      {!joinsNextLetter(letter.glyph) && (
         <AppText variant="caption" fixedSize={13} color="textSecondary" align="center">
           {t('alphabet.nonJoining')}
         </AppText>

@@ -2,9 +2,10 @@ import type { LetterForm } from '@tildes/domain/study/letterForms';
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { PlayButton } from '@/components/audio/PlayButton';
 import { usePlayback } from '@/components/audio/usePlayback';
+import { Pager } from '@/components/lessons/Pager';
+import { ProgressCount } from '@/components/lessons/ProgressCount';
 import { repeatSounds, useLessonSounds } from '@/components/lessons/useLessonSounds';
 import { LearningOptionsButton } from '@/components/options/LearningOptionsButton';
 import { Screen } from '@/components/Screen';
@@ -16,7 +17,6 @@ import type { Sound } from '@/services/audio/sounds';
 
 import { FormSelector } from './FormSelector';
 import { KidsCard } from './KidsCard';
-import { LetterPager } from './LetterPager';
 import { SwipeView } from './SwipeView';
 
 export function KidsAlphabetScreen(): ReactNode {
@@ -29,19 +29,18 @@ export function KidsAlphabetScreen(): ReactNode {
 
   function getWordSounds(example: FormExample | null): Sound[] {
     const word = example && findWord(example.wordId);
-    return word ? getKazakhSounds(word.kkCyrl) : [];
+    return word ? getKazakhSounds(word.audio) : [];
   }
 
-  function getCardSounds({ spokenText, examples }: KidsLetter, shownForm: LetterForm): Sound[] {
+  function getCardSounds({ audio, formExamples }: KidsLetter, shownForm: LetterForm): Sound[] {
     return [
-      ...getKazakhSounds(spokenText),
+      ...getKazakhSounds(audio),
       { kind: 'pause', durationMs: 350 },
-      ...getWordSounds(examples[shownForm]),
+      ...getWordSounds(formExamples[shownForm]),
     ];
   }
 
-  function stepLetter(step: number): void {
-    const nextIndex = (index + step + letters.length) % letters.length;
+  function selectLetter(nextIndex: number): void {
     const nextLetter = letters[nextIndex];
     setSelection({ index: nextIndex, form: nextLetter.defaultForm });
     void playSounds(getCardSounds(nextLetter, nextLetter.defaultForm));
@@ -49,17 +48,12 @@ export function KidsAlphabetScreen(): ReactNode {
 
   function selectForm(nextForm: LetterForm): void {
     setSelection({ index, form: nextForm });
-    void playSounds(getWordSounds(letter.examples[nextForm]));
+    void playSounds(getWordSounds(letter.formExamples[nextForm]));
   }
 
   const header = (
     <BackHeader title={t('alphabet.kidsTitle')}>
-      <AppText
-        language="en"
-        variant="button"
-        fixedSize={14}
-        color="textSecondary"
-      >{`${index + 1} / ${letters.length}`}</AppText>
+      <ProgressCount value={index + 1} max={letters.length} />
       <LearningOptionsButton />
     </BackHeader>
   );
@@ -68,22 +62,22 @@ export function KidsAlphabetScreen(): ReactNode {
     <Screen layout="fixed" header={header}>
       {/* The iOS back gesture would take the swipe to the previous letter. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <SwipeView onStep={stepLetter}>
+      <SwipeView onStep={(step) => selectLetter((index + step + letters.length) % letters.length)}>
         <KidsCard
           letter={letter}
           form={form}
-          onPlayLetter={() => playSounds(getKazakhSounds(letter.spokenText))}
+          onPlayLetter={() => playSounds(getKazakhSounds(letter.audio))}
           onPlayWord={() => selectForm(form)}
         />
       </SwipeView>
-      <FormSelector glyph={letter.arabic} selectedForm={form} onSelect={selectForm} />
-      <LetterPager onStep={stepLetter}>
+      <FormSelector letter={letter} selectedForm={form} onSelect={selectForm} />
+      <Pager catalogue="alphabet" index={index} count={letters.length} onChange={selectLetter}>
         <PlayButton
           isLarge
           variant="primary"
           getSounds={() => repeatSounds(getCardSounds(letter, form))}
         />
-      </LetterPager>
+      </Pager>
     </Screen>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  shapeLetter,
-  splitAtLetter,
-  type LetterForm,
-  type LetterRange,
-} from '@tildes/domain/study/letterForms';
+import { splitAtLetter, type LetterForm, type LetterRange } from '@tildes/domain/study/letterForms';
 import type { Word } from '@tildes/domain/study/word';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -63,7 +58,7 @@ export function KidsCard({ letter, form, onPlayLetter, onPlayWord }: KidsCardPro
   const { t } = useI18n();
   const scene = useSceneColors(letter.hue);
   const illustrations = loadKidsIllustrations();
-  const example = letter.examples[form];
+  const example = letter.formExamples[form];
   const word = example && findWord(example.wordId);
 
   return (
@@ -78,18 +73,18 @@ export function KidsCard({ letter, form, onPlayLetter, onPlayWord }: KidsCardPro
           />
         ) : (
           <AppText {...WORD_STYLE} fixedSize={80} color="error" align="center">
-            {shapeLetter(letter.arabic, form)}
+            {letter.forms[form]}
           </AppText>
         )}
       </View>
       <Row style={styles.corners}>
         <Touchable
-          aria-label={t('learn.playWord', { word: letter.arabic })}
+          aria-label={t('learn.playWord', { word: letter.glyph })}
           onPress={onPlayLetter}
           style={styles.glyph}
         >
           <AppText {...WORD_STYLE} fixedSize={58} align="center" style={{ color: scene.letter }}>
-            {letter.arabic}
+            {letter.glyph}
           </AppText>
         </Touchable>
         <Illustration svg={illustrations[letter.decoration]} size={48} />

@@ -11,13 +11,11 @@ import { getOtherScript } from '@/components/lessons/KazakhText';
 import { useLessonSounds } from '@/components/lessons/useLessonSounds';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import type { Letter } from '@/content/letters';
+import { loadLetters, type Letter } from '@/content/letters';
 import { useI18n } from '@/i18n/useI18n';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
-
-import { getGlyph } from './letterDisplay';
 
 interface LetterFactProps {
   label: string;
@@ -49,20 +47,19 @@ export function LetterCard({
   const styles = useStyles();
   const { playSounds } = usePlayback();
   const { getKazakhSounds } = useLessonSounds();
-  const glyph = getGlyph(letter, script);
   const otherScript = getOtherScript(script);
-  const otherGlyph = getGlyph(letter, otherScript);
+  const otherGlyph = loadLetters(otherScript).find(({ id }) => id === letter.id)?.glyph;
 
   return (
     <Card>
       <Row gap={SPACING.lg}>
         <Touchable
-          aria-label={t('learn.playKazakh')}
-          onPress={() => playSounds(getKazakhSounds(letter.spokenText))}
+          aria-label={t('learn.playWord', { word: letter.glyph })}
+          onPress={() => playSounds(getKazakhSounds(letter.audio))}
           style={styles.glyph}
         >
           <AppText language={script} variant="display" fixedSize={54} color="accent" align="center">
-            {glyph}
+            {letter.glyph}
           </AppText>
           <View style={styles.speaker}>
             <Icon name="volume-high" size={18} color="accent" />
@@ -85,7 +82,7 @@ export function LetterCard({
         </View>
       </Row>
       {letter.ipa === '' && <AppText color="textSecondary">{t('alphabet.silentLetter')}</AppText>}
-      {glyph?.startsWith(HAMZA) && (
+      {letter.glyph.startsWith(HAMZA) && (
         <AppText variant="caption" color="textSecondary">
           {t('alphabet.hamzaRule')}
         </AppText>

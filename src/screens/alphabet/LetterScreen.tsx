@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
+import { Pager } from '@/components/lessons/Pager';
 import { RepeatButton } from '@/components/lessons/RepeatButton';
 import { useLessonSounds } from '@/components/lessons/useLessonSounds';
 import { WordListItem } from '@/components/lessons/WordListItem';
@@ -15,9 +16,8 @@ import { useI18n } from '@/i18n/useI18n';
 import type { Sound } from '@/services/audio/sounds';
 
 import { LetterCard } from './LetterCard';
-import { useAlphabetScript } from './letterDisplay';
-import { LetterPager } from './LetterPager';
 import { PracticeCard } from './PracticeCard';
+import { useAlphabetScript } from './useAlphabetScript';
 
 export function LetterScreen(): ReactNode {
   const { t } = useI18n();
@@ -27,25 +27,24 @@ export function LetterScreen(): ReactNode {
   const letters = loadLetters(script);
   const index = Math.max(
     0,
-    letters.findIndex(({ cyrillic }) => cyrillic === params.letter),
+    letters.findIndex(({ id }) => id === params.letter),
   );
   const letter = letters[index];
-  const examples = letter.exampleIds.flatMap((id) => findWord(id) ?? []);
-  const getSounds = (): Sound[] => getKazakhSounds(letter.spokenText);
-
-  function stepLetter(step: number): void {
-    router.setParams({
-      letter: letters[(index + step + letters.length) % letters.length].cyrillic,
-    });
-  }
+  const examples = letter.examples.flatMap((id) => findWord(id) ?? []);
+  const getSounds = (): Sound[] => getKazakhSounds(letter.audio);
 
   return (
     <Screen
       header={<LessonHeader title={t(`alphabet.title-${script}`)} />}
       footer={
-        <LetterPager onStep={stepLetter}>
+        <Pager
+          catalogue="alphabet"
+          index={index}
+          count={letters.length}
+          onChange={(nextIndex) => router.setParams({ letter: letters[nextIndex].id })}
+        >
           <RepeatButton key={index} getSounds={getSounds} />
-        </LetterPager>
+        </Pager>
       }
     >
       <LetterCard letter={letter} script={script} />
@@ -57,7 +56,7 @@ export function LetterScreen(): ReactNode {
             key={word.id}
             word={word}
             script={script}
-            getSounds={() => getKazakhSounds(word.kkCyrl)}
+            getSounds={() => getKazakhSounds(word.audio)}
           />
         ))}
       </ListGroup>

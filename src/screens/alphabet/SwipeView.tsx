@@ -27,12 +27,15 @@ export function SwipeView({ onStep, children }: SwipeViewProps): ReactNode {
   }));
 
   const pan = Gesture.Pan()
+    .withTestId('card-swipe')
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offset.set(translationX))
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isCompleted) => {
       offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-      if (Math.abs(translationX) > SWIPE_DISTANCE) onStep(translationX > 0 === isRtl ? 1 : -1);
+      // The system cancels the gesture when it takes the touch, as Android's back gesture does.
+      if (!isCompleted || Math.abs(translationX) < SWIPE_DISTANCE) return;
+      onStep(translationX > 0 === isRtl ? 1 : -1);
     });
 
   return (

@@ -1,5 +1,4 @@
-import type { Character } from '@tildes/domain/pinyin/character';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,7 +6,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { KazakhMeaning } from '@/components/lessons/KazakhMeaning';
 import { Row } from '@/components/Row';
-import { loadStrokes } from '@/content/strokes';
+import type { Character } from '@/content/characters';
 import { useI18n } from '@/i18n/useI18n';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -29,7 +28,7 @@ const MAX_GRID_SIZE = 240;
 export function CharacterCard({ character }: { character: Character }): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
-  const strokes = useMemo(() => loadStrokes(character.zh), [character.zh]);
+  const strokes = character.strokeData;
   const player = useStrokePlayer(strokes);
   const currentStroke = strokes.at(player.strokeIndex);
   const freeWidth = useWindowDimensions().width - FRAME_WIDTH - TEXT_WIDTH * useFontScale();
@@ -37,7 +36,7 @@ export function CharacterCard({ character }: { character: Character }): ReactNod
   return (
     <>
       <Card style={styles.card}>
-        <View accessible role="img" aria-label={character.zh} style={styles.grid}>
+        <View accessible role="img" aria-label={character.char} style={styles.grid}>
           <StrokeCanvas
             hasGuides
             strokes={strokes}
@@ -51,7 +50,7 @@ export function CharacterCard({ character }: { character: Character }): ReactNod
           <AppText language="en" variant="resultLarge" color={getSyllableColor(character.pinyin)}>
             {character.pinyin}
           </AppText>
-          <KazakhMeaning text={character} weight="700" />
+          <KazakhMeaning text={character.kk} weight="700" />
           <AppText language="en" variant="caption" color="textSecondary">
             {character.en}
           </AppText>

@@ -1,17 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { ChineseWordRow } from '@/components/lessons/ChineseWordRow';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
+import { Pager } from '@/components/lessons/Pager';
 import { RepeatButton } from '@/components/lessons/RepeatButton';
 import { ListGroup } from '@/components/ListGroup';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { StatusView } from '@/components/StatusView';
-import { findCharacter, getExampleWords, loadCharacters } from '@/content/characters';
+import { findCharacter, loadCharacters } from '@/content/characters';
 import { findCharacterIndex } from '@/content/characterSet';
 import { getPinyinSounds } from '@/content/syllableAudio';
 import { useI18n } from '@/i18n/useI18n';
@@ -22,7 +21,7 @@ import { CharacterCard } from './CharacterCard';
 export function CharacterScreen(): ReactNode {
   const { t } = useI18n();
   const { char } = useLocalSearchParams<{ char: string }>();
-  const character = findCharacter(char);
+  const character = useMemo(() => findCharacter(char), [char]);
   const header = <LessonHeader title={t('characters.detailTitle')} />;
 
   if (!character) {
@@ -38,26 +37,16 @@ export function CharacterScreen(): ReactNode {
     );
   }
 
-  function stepCharacter(step: number): void {
-    const characters = loadCharacters();
-    const index = (findCharacterIndex(char) + step + characters.length) % characters.length;
-    router.setParams({ char: characters[index].zh });
-  }
-
+  const characters = loadCharacters();
   const footer = (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        label={t('characters.previous')}
-        onPress={() => stepCharacter(-1)}
-      />
+    <Pager
+      catalogue="characters"
+      index={findCharacterIndex(char)}
+      count={characters.length}
+      onChange={(index) => router.setParams({ char: characters[index].char })}
+    >
       <RepeatButton getSounds={() => getPinyinSounds(character.pinyin)} />
-      <IconButton
-        icon="chevron-forward"
-        label={t('characters.next')}
-        onPress={() => stepCharacter(1)}
-      />
-    </Row>
+    </Pager>
   );
 
   return (
@@ -66,7 +55,7 @@ export function CharacterScreen(): ReactNode {
       <AttributeList character={character} />
       <SectionTitle>{t('characters.exampleWords')}</SectionTitle>
       <ListGroup>
-        {getExampleWords(character).map((word) => (
+        {character.words.map((word) => (
           <ChineseWordRow key={word.zh} word={word} />
         ))}
       </ListGroup>

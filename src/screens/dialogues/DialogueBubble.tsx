@@ -34,7 +34,7 @@ export function DialogueBubble({
     >
       <Row style={styles.heading}>
         <KazakhText
-          text={line}
+          text={line.kk}
           script={script}
           variant="bodyLarge"
           weight="700"

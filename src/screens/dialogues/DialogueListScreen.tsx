@@ -34,14 +34,14 @@ export function DialogueListScreen(): ReactNode {
   return (
     <Screen header={<LessonHeader title={t('dialogues.title')} />}>
       <Row gap={SPACING.md} style={layoutStyles.wrap}>
-        {loadDialogues().map(({ id, lines }, index) => (
+        {loadDialogues().map(({ id, scene, lines }, index) => (
           <LessonTile
             key={id}
-            href={{ pathname: '/learn/dialogues/[scene]', params: { scene: id } }}
-            title={t(`dialogues.${id}`)}
+            href={{ pathname: '/learn/dialogues/[scene]', params: { scene } }}
+            title={t(`dialogues.${scene}`)}
             caption={t('dialogues.lineCount', { count: lines.length })}
             tint={TINTS[index % TINTS.length]}
-            symbol={SCENE_ILLUSTRATIONS[id]}
+            symbol={SCENE_ILLUSTRATIONS[scene]}
           />
         ))}
       </Row>

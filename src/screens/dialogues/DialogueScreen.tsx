@@ -2,10 +2,12 @@ import { isKazakh } from '@tildes/domain/languages';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
+import { WakeLock } from '@/components/lessons/WakeLock';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -15,32 +17,35 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import { DialogueBubble } from './DialogueBubble';
-import { useDialoguePlayback, type AudioLanguage } from './useDialoguePlayback';
+import { AUDIO_LANGUAGES, useDialoguePlayback, type AudioLanguage } from './useDialoguePlayback';
 
 /** Keeps the end of the previous line in view above the one that is playing. */
 const SCROLL_MARGIN = 96;
 
-function DialogueView({ dialogue: { id, lines } }: { dialogue: Dialogue }): ReactNode {
+function DialogueView({ dialogue: { scene, lines } }: { dialogue: Dialogue }): ReactNode {
   const { t, language } = useI18n();
   // A Kazakh speaker studies the same dialogues to learn their Chinese.
   const [audioLanguage, setAudioLanguage] = useState<AudioLanguage>(
-    isKazakh(language) ? 'chinese' : 'kazakh',
+    isKazakh(language) ? 'zh' : 'kk',
   );
-  const { playingLine, playLines, stopSounds } = useDialoguePlayback(audioLanguage);
+  const {
+    activeStep: playingLine,
+    isPlayingSequence,
+    playSteps,
+    stopSteps,
+  } = useDialoguePlayback(audioLanguage);
   const scrollView = useRef<ScrollView>(null);
   const lineOffsets = useRef(new Map<DialogueLine, number>());
-  const isAutoScrolling = useRef(false);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (!playingLine || !isAutoScrolling.current) return;
+    if (!playingLine || !isPlayingSequence) return;
     const lineOffset = lineOffsets.current.get(playingLine) ?? 0;
-    scrollView.current?.scrollTo({ y: Math.max(0, lineOffset - SCROLL_MARGIN) });
-  }, [playingLine]);
-
-  function startPlayback(selectedLines: DialogueLine[]): void {
-    isAutoScrolling.current = selectedLines.length > 1;
-    playLines(selectedLines);
-  }
+    scrollView.current?.scrollTo({
+      y: Math.max(0, lineOffset - SCROLL_MARGIN),
+      animated: !isMotionReduced,
+    });
+  }, [playingLine, isPlayingSequence, isMotionReduced]);
 
   const footer = (
     <Row gap={SPACING.md}>
@@ -48,13 +53,13 @@ function DialogueView({ dialogue: { id, lines } }: { dialogue: Dialogue }): Reac
         <SegmentedControl
           isCompact
           label={t('dialogues.audioLanguage')}
-          options={(['kazakh', 'chinese'] as const).map((value) => ({
+          options={AUDIO_LANGUAGES.map((value) => ({
             value,
-            label: t(`learn.${value}`),
+            label: t(`languages.${value}`),
           }))}
           value={audioLanguage}
           onChange={(value) => {
-            stopSounds();
+            stopSteps();
             setAudioLanguage(value);
           }}
         />
@@ -64,13 +69,13 @@ function DialogueView({ dialogue: { id, lines } }: { dialogue: Dialogue }): Reac
         variant="primary"
         icon={playingLine ? 'stop' : 'play'}
         label={t(playingLine ? 'speech.stopPlayback' : 'dialogues.playAll')}
-        onPress={() => (playingLine ? stopSounds() : startPlayback(lines))}
+        onPress={() => (playingLine ? stopSteps() : playSteps(lines))}
       />
     </Row>
   );
 
   return (
-    <Screen layout="bare" header={<LessonHeader title={t(`dialogues.${id}`)} />} footer={footer}>
+    <Screen layout="bare" header={<LessonHeader title={t(`dialogues.${scene}`)} />} footer={footer}>
       <ScrollView ref={scrollView} contentContainerStyle={styles.lines}>
         <AppText variant="caption" color="textHint" align="center">
           {t('dialogues.tapHint')}
@@ -80,18 +85,19 @@ function DialogueView({ dialogue: { id, lines } }: { dialogue: Dialogue }): Reac
             key={index}
             line={line}
             isPlaying={line === playingLine}
-            onPress={() => startPlayback([line])}
+            onPress={() => playSteps([line])}
             onLayout={({ nativeEvent }) => lineOffsets.current.set(line, nativeEvent.layout.y)}
           />
         ))}
       </ScrollView>
+      {isPlayingSequence && <WakeLock />}
     </Screen>
   );
 }
 
 export function DialogueScreen(): ReactNode {
-  const { scene } = useLocalSearchParams<{ scene: string }>();
-  const dialogue = loadDialogues().find(({ id }) => id === scene);
+  const params = useLocalSearchParams<{ scene: string }>();
+  const dialogue = loadDialogues().find(({ scene }) => scene === params.scene);
   return dialogue ? <DialogueView dialogue={dialogue} /> : <Redirect href="/learn/dialogues" />;
 }
 

@@ -1,45 +1,24 @@
-import { useState } from 'react';
-
-import { usePlayback } from '@/components/audio/usePlayback';
 import { useLessonSounds } from '@/components/lessons/useLessonSounds';
+import { useStepPlayback, type StepPlayback } from '@/components/lessons/useStepPlayback';
 import type { DialogueLine } from '@/content/dialogues';
 import { getSpokenSentence } from '@/content/kazakhAudio';
 import type { Sound } from '@/services/audio/sounds';
 import { selectKazakhScript, useSettings } from '@/storage/settings';
 
-export type AudioLanguage = 'kazakh' | 'chinese';
+export const AUDIO_LANGUAGES = ['kk', 'zh'] as const;
+export type AudioLanguage = (typeof AUDIO_LANGUAGES)[number];
 
 const LINE_PAUSE: Sound = { kind: 'pause', durationMs: 600 };
 
-interface DialoguePlayback {
-  playingLine: DialogueLine | null;
-  playLines: (lines: DialogueLine[]) => void;
-  stopSounds: () => void;
-}
-
-export function useDialoguePlayback(audioLanguage: AudioLanguage): DialoguePlayback {
+export function useDialoguePlayback(audioLanguage: AudioLanguage): StepPlayback<DialogueLine> {
   const script = useSettings(selectKazakhScript);
   const { getKazakhSounds, getChineseSounds } = useLessonSounds();
-  const { soundIndex, playSounds, stopSounds } = usePlayback();
-  const [linesBySoundIndex, setLinesBySoundIndex] = useState<DialogueLine[]>([]);
 
   function getLineSounds(line: DialogueLine): Sound[] {
-    return audioLanguage === 'chinese'
+    return audioLanguage === 'zh'
       ? getChineseSounds(line)
-      : getKazakhSounds(getSpokenSentence(line.kkCyrl, script));
+      : getKazakhSounds(getSpokenSentence(line.kk.kkCyrl, script));
   }
 
-  function playLines(lines: DialogueLine[]): void {
-    const entries = lines.flatMap((line) =>
-      [...getLineSounds(line), LINE_PAUSE].map((sound) => ({ line, sound })),
-    );
-    setLinesBySoundIndex(entries.map(({ line }) => line));
-    void playSounds(entries.map(({ sound }) => sound));
-  }
-
-  return {
-    playingLine: soundIndex === null ? null : linesBySoundIndex[soundIndex],
-    playLines,
-    stopSounds,
-  };
+  return useStepPlayback((line) => [...getLineSounds(line), LINE_PAUSE]);
 }

@@ -77,7 +77,7 @@ function DayMark({ date, day, isNumbered }: DayMarkProps): ReactNode {
 interface CheckInWeekProps {
   monday: Date;
   day: StudyDay;
-  /** Numbers the days, and leaves out those of other months. */
+  /** Numbers the days and leaves out those of other months. Without it the week is decorative. */
   month?: Date;
 }
 
@@ -85,7 +85,7 @@ export function CheckInWeek({ monday, day, month }: CheckInWeekProps): ReactNode
   const styles = useStyles();
   const dates = Array.from({ length: 7 }, (_, index) => addDays(monday, index));
   return (
-    <Row gap={0}>
+    <Row aria-hidden={!month} gap={0}>
       {dates.map((date) => (
         <View key={date.getDay()} style={styles.cell}>
           {(!month || isSameMonth(date, month)) && (

@@ -27,7 +27,7 @@ export function LearnScreen(): ReactNode {
     <Screen header={header}>
       <TodayCard day={day} />
       <AppText role="heading" variant="cardTitle">
-        {t('learn.kazakh')}
+        {t('languages.kk')}
       </AppText>
       <View style={styles.grid}>
         <LessonTile
@@ -68,7 +68,7 @@ export function LearnScreen(): ReactNode {
         symbol="handshake"
       />
       <AppText role="heading" variant="cardTitle">
-        {t('learn.chinese')}
+        {t('languages.zh')}
       </AppText>
       <View style={styles.grid}>
         <LessonTile

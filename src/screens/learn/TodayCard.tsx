@@ -40,7 +40,7 @@ export function TodayCard({ day }: { day: StudyDay }): ReactNode {
         {isCheckedIn && <Badge color="success" icon="checkmark" label={t('learn.goalMet')} />}
       </Row>
       <Row style={styles.spread}>
-        <DirectionView direction="ltr" style={styles.count}>
+        <DirectionView accessible direction="ltr" style={styles.count}>
           <AppText language="en" variant="pageTitle" fixedSize={38}>
             {String(studiedCount)}
           </AppText>

@@ -1,5 +1,4 @@
-import type { Character } from '@tildes/domain/pinyin/character';
-import { getTone, removeToneMarks } from '@tildes/domain/pinyin/tones';
+import { createSyllableIndex } from '@tildes/domain/pinyin/syllableIndex';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Chip } from '@/components/Chip';
@@ -11,29 +10,9 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { loadCharacters } from '@/content/characters';
 import { useI18n } from '@/i18n/useI18n';
 
-interface IndexEntry {
-  letter: string;
-  syllable: string;
-  character: Character;
-}
-
-/** Every character in dictionary order: by syllable, then by tone. */
-function createIndex(): IndexEntry[] {
-  return loadCharacters()
-    .map((character) => {
-      const syllable = removeToneMarks(character.pinyin);
-      const sortKey = `${syllable}${getTone(character.pinyin)}`;
-      return { letter: syllable[0].toUpperCase(), syllable, character, sortKey };
-    })
-    .sort(
-      (first, second) =>
-        Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
-    );
-}
-
 export function LookupScreen(): ReactNode {
   const { t } = useI18n();
-  const index = useMemo(() => createIndex(), []);
+  const index = useMemo(() => createSyllableIndex(loadCharacters()), []);
   // Without a syllable, every character of the letter is shown.
   const [selection, setSelection] = useState<{ letter: string; syllable?: string }>({
     letter: 'A',

@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { usePlayback } from '@/components/audio/usePlayback';
+import { WakeLock } from '@/components/lessons/WakeLock';
 import type { Sound } from '@/services/audio/sounds';
 
 interface AutoPlayerProps {
@@ -13,7 +13,6 @@ interface AutoPlayerProps {
 
 /** Plays sounds once and keeps the screen awake. It reads its props on mounting, so give it a key. */
 export function AutoPlayer(props: AutoPlayerProps): ReactNode {
-  useKeepAwake();
   const { playSounds } = usePlayback();
   const [{ getSounds, onFinish, onInterrupt }] = useState(props);
 
@@ -28,5 +27,5 @@ export function AutoPlayer(props: AutoPlayerProps): ReactNode {
       isMounted = false;
     };
   }, [playSounds, getSounds, onFinish, onInterrupt]);
-  return null;
+  return <WakeLock />;
 }

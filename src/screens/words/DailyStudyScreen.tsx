@@ -20,11 +20,17 @@ import { SessionHeader } from './SessionHeader';
 import { SessionSummary } from './SessionSummary';
 import { WordCard } from './WordCard';
 
+interface UndoEntry {
+  wordId: string;
+  undoGrade: () => void;
+}
+
 function DailySession({ day }: { day: StudyDay }): ReactNode {
   const { t } = useI18n();
   const { today, progressByWordId, studiedCount, dailyGoal } = day;
-  const [isRevealed, setIsRevealed] = useState(false);
-  const [undoStack, setUndoStack] = useState<(() => void)[]>([]);
+  // A change of the goal can put another word first, which must not appear revealed.
+  const [revealedWordId, setRevealedWordId] = useState<string | null>(null);
+  const [undoStack, setUndoStack] = useState<UndoEntry[]>([]);
   const [extendedGoal, setExtendedGoal] = useState(0);
   const wordIds = useMemo(() => loadWords().map(({ id }) => id), []);
 
@@ -36,15 +42,16 @@ function DailySession({ day }: { day: StudyDay }): ReactNode {
   const word = findWord(queue[0]);
 
   function gradeCard(grade: Grade): void {
-    setUndoStack([gradeWord(queue[0], grade), ...undoStack]);
-    setIsRevealed(false);
+    const [wordId] = queue;
+    setUndoStack([{ wordId, undoGrade: gradeWord(wordId, grade) }, ...undoStack]);
+    setRevealedWordId(null);
   }
 
   function undoLastGrade(): void {
-    const [undoGrade, ...earlierEntries] = undoStack;
+    const [{ wordId, undoGrade }, ...earlierEntries] = undoStack;
     undoGrade();
     setUndoStack(earlierEntries);
-    setIsRevealed(true);
+    setRevealedWordId(wordId);
   }
 
   const header = (
@@ -73,6 +80,7 @@ function DailySession({ day }: { day: StudyDay }): ReactNode {
     );
   }
 
+  const isRevealed = word.id === revealedWordId;
   const intervalDays = getNextIntervalDays(getProgress(progressByWordId, word.id));
   const captions = {
     again: t('dates.today'),
@@ -84,8 +92,9 @@ function DailySession({ day }: { day: StudyDay }): ReactNode {
       footer={
         <GradeButtons
           isRevealed={isRevealed}
+          answer={word.zh}
           captions={captions}
-          onReveal={() => setIsRevealed(true)}
+          onReveal={() => setRevealedWordId(word.id)}
           onGrade={gradeCard}
         />
       }

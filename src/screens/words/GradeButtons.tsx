@@ -1,8 +1,9 @@
 import type { Grade } from '@tildes/domain/study/scheduling';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/lessons/DoubleTapGuard';
 import { useI18n } from '@/i18n/useI18n';
 import { playHaptic } from '@/services/haptics';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -10,6 +11,8 @@ import { SPACING } from '@/theme/tokens';
 
 interface GradeButtonsProps {
   isRevealed: boolean;
+  /** The hidden side of the card, which a screen reader announces when it is revealed. */
+  answer: string;
   /** When each grade brings the word back. */
   captions?: Record<Grade, string>;
   onReveal: () => void;
@@ -18,22 +21,32 @@ interface GradeButtonsProps {
 
 export function GradeButtons({
   isRevealed,
+  answer,
   captions,
   onReveal,
   onGrade,
 }: GradeButtonsProps): ReactNode {
   const { t } = useI18n();
-  if (!isRevealed)
+
+  function revealAnswer(): void {
+    onReveal();
+    AccessibilityInfo.announceForAccessibility(answer);
+  }
+
+  if (!isRevealed) {
     return (
-      <Button
-        icon="eye-outline"
-        label={t('words.reveal')}
-        onPress={onReveal}
-        style={styles.button}
-      />
+      <DoubleTapGuard key="reveal">
+        <Button
+          icon="eye-outline"
+          label={t('words.reveal')}
+          onPress={revealAnswer}
+          style={styles.button}
+        />
+      </DoubleTapGuard>
     );
+  }
   return (
-    <View style={styles.grades}>
+    <DoubleTapGuard key="grades" style={styles.grades}>
       {(['again', 'known'] as const).map((grade) => (
         <Button
           key={grade}
@@ -47,7 +60,7 @@ export function GradeButtons({
           style={[styles.button, layoutStyles.fill]}
         />
       ))}
-    </View>
+    </DoubleTapGuard>
   );
 }
 

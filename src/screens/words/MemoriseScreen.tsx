@@ -1,6 +1,7 @@
 import { advanceDrill, shuffleWithinLevels } from '@tildes/domain/study/drill';
 import type { Grade } from '@tildes/domain/study/scheduling';
 import type { Word } from '@tildes/domain/study/word';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,6 +26,9 @@ import { SessionSummary } from './SessionSummary';
 import { WordCard } from './WordCard';
 import { filterWords, useRouteFilter } from './wordFilter';
 
+/** Each undo step holds a copy of the queue, which can be the whole word bank. */
+const MAX_UNDO_COUNT = 50;
+
 /** Free practice: its grades order only this drill, and leave the daily schedule unchanged. */
 function MemoriseSession({ words }: { words: Word[] }): ReactNode {
   const { t } = useI18n();
@@ -38,9 +42,11 @@ function MemoriseSession({ words }: { words: Word[] }): ReactNode {
   const word = queue.at(0);
 
   function gradeCard(grade: Grade): void {
-    setQueues([advanceDrill(queue, grade), queue, ...earlierQueues]);
+    setQueues([advanceDrill(queue, grade), ...[queue, ...earlierQueues].slice(0, MAX_UNDO_COUNT)]);
     setIsRevealed(false);
   }
+
+  if (deck.length === 0) return <Redirect href="/learn/words" />;
 
   const header = (
     <SessionHeader
@@ -70,6 +76,7 @@ function MemoriseSession({ words }: { words: Word[] }): ReactNode {
       footer={
         <GradeButtons
           isRevealed={isRevealed}
+          answer={isChineseFirst ? word.kkCyrl : word.zh}
           onReveal={() => setIsRevealed(true)}
           onGrade={gradeCard}
         />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { ProgressCount } from '@/components/lessons/ProgressCount';
 import { LearningOptionsButton } from '@/components/options/LearningOptionsButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
@@ -32,12 +32,7 @@ export function SessionHeader({
     <Row style={styles.header}>
       <IconButton icon="close" label={t('common.close')} onPress={goBack} />
       <ProgressBar label={label} value={doneCount} max={totalCount} style={layoutStyles.fill} />
-      <AppText
-        language="en"
-        variant="button"
-        fixedSize={14}
-        color="textSecondary"
-      >{`${doneCount} / ${totalCount}`}</AppText>
+      <ProgressCount value={doneCount} max={totalCount} />
       <IconButton
         icon="arrow-undo-outline"
         label={t('common.undo')}

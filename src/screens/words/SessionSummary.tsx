@@ -6,11 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
+import { DoubleTapGuard } from '@/components/lessons/DoubleTapGuard';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/components/ScreenHeader';
 import { getLearnIllustration } from '@/content/learnIllustrations';
 import { useI18n } from '@/i18n/useI18n';
-import { MOTION_DURATION_MS } from '@/theme/tokens';
+import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
 interface SessionSummaryProps {
   header: ReactNode;
@@ -32,10 +33,10 @@ export function SessionSummary({
 }: SessionSummaryProps): ReactNode {
   const { t } = useI18n();
   const footer = (
-    <>
+    <DoubleTapGuard style={styles.buttons}>
       {onContinue && <Button variant="secondary" label={continueLabel} onPress={onContinue} />}
       <Button label={t('words.done')} onPress={goBack} />
-    </>
+    </DoubleTapGuard>
   );
   return (
     <Screen header={header} footer={footer}>
@@ -56,5 +57,6 @@ export function SessionSummary({
 }
 
 const styles = StyleSheet.create({
+  buttons: { gap: SPACING.md },
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -61,7 +61,8 @@ export function WordBankScreen(): ReactNode {
 
   function renderResults(): ReactNode {
     // A new key returns the list to its top.
-    if (words.length > 0) return <WordList key={words[0].id} words={words} />;
+    const listKey = [filter.category, filter.isFavouritesOnly, deferredQuery].join();
+    if (words.length > 0) return <WordList key={listKey} words={words} />;
     if (filter.isFavouritesOnly && status !== 'ready')
       return <LoadStatusView status={status} onRetry={reloadStudyDay} />;
     const message =

@@ -46,7 +46,7 @@ export function KazakhFace({ word }: { word: Word }): ReactNode {
       />
       <PlayButton
         label={t('learn.playKazakh')}
-        getSounds={() => getKazakhSounds(word.kkCyrl)}
+        getSounds={() => getKazakhSounds(word.audio)}
         style={styles.button}
       />
     </View>

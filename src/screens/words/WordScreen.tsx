@@ -35,16 +35,15 @@ export function WordScreen(): ReactNode {
       {characters.length > 0 && (
         <Row style={layoutStyles.wrap}>
           <AppText variant="caption" weight="700" color="textHint">
-            {t('words.characters')}
+            {t('characters.title')}
           </AppText>
           {characters.map((char) => (
             <Chip
               key={char}
               label={char}
               language="zh"
-
               onPress={() =>
-                router.push({ pathname: '/learn/characters/[char]', params: { char } })
+                router.navigate({ pathname: '/learn/characters/[char]', params: { char } })
               }
             />
           ))}

@@ -1,4 +1,4 @@
-import type { ChineseText } from './character';
+import type { CharacterAttributes } from './character';
 import { getSpokenSyllable, isWholeSyllable, splitSyllable, type SyllableParts } from './syllables';
 import { applyTone, getTone, type Tone } from './tones';
 
@@ -9,11 +9,11 @@ export type BlendPart = (typeof BLEND_PARTS)[number];
 
 export interface Blend extends SyllableParts {
   tone: Tone;
-  example: ChineseText;
+  example: CharacterAttributes;
 }
 
 /** The syllables of `characters` that are blended, each with its first character as the example. */
-export function listBlends(characters: ChineseText[]): Blend[] {
+export function listBlends(characters: CharacterAttributes[]): Blend[] {
   const blends = new Map<string, Blend>();
   for (const example of characters) {
     const { pinyin } = example;

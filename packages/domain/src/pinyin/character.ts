@@ -18,11 +18,16 @@ export type KazakhSpellings = Pick<LessonText, 'kkCyrl' | 'kkArab'>;
 /** Chinese text with its Kazakh meaning. */
 export type ChineseText = Omit<LessonText, 'en'>;
 
-export interface Character extends LessonText {
+export interface CharacterAttributes {
+  char: string;
+  pinyin: string;
   radical: string;
-  strokeCount: number;
+  /** The stroke count. */
+  strokes: number;
   wubi: string;
   structure: CharacterStructure;
   /** Space-separated forms, the most common first. */
   traditional: string;
+  en: string;
+  kk: KazakhSpellings;
 }

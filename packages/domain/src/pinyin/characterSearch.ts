@@ -1,14 +1,16 @@
-import { createWordSearchKey, searchWords } from '../study/wordSearch';
-import type { Character } from './character';
+import { createWordSearchKey, searchItems } from '../study/wordSearch';
+import type { CharacterAttributes } from './character';
 import { applyTone, getTone, type Tone } from './tones';
 
 /** Indexes each sense separately, so that a query that equals one of them ranks first. */
-export function createCharacterSearchKey(character: Character): string {
-  const kazakhSenses = character.kkCyrl.split(', ');
-  const englishSenses = character.en.split('; ');
+export function createCharacterSearchKey({ char, pinyin, kk, en }: CharacterAttributes): string {
+  const kazakhSenses = kk.kkCyrl.split(', ');
+  const englishSenses = en.split('; ');
   return Array.from({ length: Math.max(kazakhSenses.length, englishSenses.length) }, (_, index) =>
     createWordSearchKey({
-      ...character,
+      ...kk,
+      zh: char,
+      pinyin,
       kkCyrl: kazakhSenses[index] ?? '',
       en: englishSenses[index] ?? '',
     }),
@@ -28,18 +30,22 @@ function parseTonedSyllable(query: string): string | null {
  * tone, or else matches of pinyin and meaning. `searchKeys[i]` is the key of `characters[i]`.
  */
 export function searchCharacters(
-  characters: Character[],
+  characters: CharacterAttributes[],
   searchKeys: string[],
   query: string,
-): Character[] {
+): CharacterAttributes[] {
   const glyphs = query.match(/\p{Script=Han}/gu);
   if (glyphs) {
     const matches = [...new Set(glyphs)].flatMap((glyph) =>
-      characters.filter(({ zh, traditional }) => zh === glyph || traditional.includes(glyph)),
+      characters.filter(({ char, traditional }) => char === glyph || traditional.includes(glyph)),
     );
     return [...new Set(matches)];
   }
   const syllable = parseTonedSyllable(query);
   if (syllable) return characters.filter(({ pinyin }) => pinyin === syllable);
-  return searchWords(characters, searchKeys, query);
+  return searchItems(characters, searchKeys, query, ({ kk, pinyin }) => [
+    kk.kkCyrl,
+    kk.kkArab,
+    pinyin,
+  ]);
 }

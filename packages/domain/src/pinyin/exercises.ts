@@ -100,11 +100,10 @@ function createRecogniseDrafter(vocabulary: ChineseText[]): Drafter {
 
 /** The candidates nearest in sound. One at distance 0 would be a second right answer. */
 function selectDistractors(candidates: Candidate[]): string[] {
-  return candidates
-    .filter(({ distance }) => distance > 0)
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, DISTRACTOR_COUNT)
-    .map(({ text }) => text);
+  // Distances are small integers, so bucketing replaces a sort of thousands of candidates.
+  const textsByDistance: string[][] = [];
+  for (const { text, distance } of candidates) (textsByDistance[distance] ??= []).push(text);
+  return textsByDistance.slice(1).flat().slice(0, DISTRACTOR_COUNT);
 }
 
 export function createQuestions(

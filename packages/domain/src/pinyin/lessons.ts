@@ -4,8 +4,12 @@ export type PinyinItemKind =
   'initial' | 'simpleFinal' | 'compoundFinal' | 'nasalFinal' | 'whole' | 'tone';
 
 export interface PinyinItem {
+  id: string;
   kind: PinyinItemKind;
   text: string;
+  /** The syllable that each voice says for `text`, which is the key of its clip. */
+  audioA: string;
+  audioB: string;
   /** The nearest sound in Kazakh letters. */
   approximation: KazakhSpellings;
   hint: KazakhSpellings;

@@ -42,22 +42,30 @@ const CONFUSABLE_GROUPS = [
   'e uo',
 ];
 
-const CONFUSABLE_PAIRS = new Set(
-  CONFUSABLE_GROUPS.map((group) => group.split(' ')).flatMap((group) =>
-    group.flatMap((first) => group.map((second) => `${first} ${second}`)),
-  ),
-);
+const CONFUSABLE_PARTS = new Map<string, string[]>();
+for (const group of CONFUSABLE_GROUPS.map((parts) => parts.split(' '))) {
+  for (const part of group) {
+    CONFUSABLE_PARTS.set(part, [...(CONFUSABLE_PARTS.get(part) ?? []), ...group]);
+  }
+}
 
 const UNRELATED_DISTANCE = 3;
 
+/** A round parses thousands of syllables, and most of them repeat. */
+const soundsBySyllable = new Map<string, SyllableSound>();
+
 export function parseSound(syllable: string): SyllableSound {
+  const cachedSound = soundsBySyllable.get(syllable);
+  if (cachedSound) return cachedSound;
   const { initial, medial, final } = splitSyllable(syllable);
-  return { initial, rime: medial + final, tone: getTone(syllable) };
+  const sound = { initial, rime: medial + final, tone: getTone(syllable) };
+  soundsBySyllable.set(syllable, sound);
+  return sound;
 }
 
 function measurePartDistance(first: string, second: string): number {
   if (first === second) return 0;
-  return CONFUSABLE_PAIRS.has(`${first} ${second}`) ? 1 : UNRELATED_DISTANCE;
+  return CONFUSABLE_PARTS.get(first)?.includes(second) ? 1 : UNRELATED_DISTANCE;
 }
 
 /** 0 for the same sound. Another tone or a confusable part adds 1, and an unrelated part more. */

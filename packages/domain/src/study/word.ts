@@ -51,6 +51,8 @@ export interface LessonText {
 export interface Word extends LessonText {
   id: string;
   category: WordCategory;
+  /** The Cyrillic text that is read aloud, which is also the key of its clip. */
+  audio: string;
   /** From 1, the most common, to 5. */
   level: number;
 }

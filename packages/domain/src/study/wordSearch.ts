@@ -22,30 +22,31 @@ export function createWordSearchKey({ kkCyrl, zh, pinyin, en }: LessonText): str
 }
 
 /**
- * Returns the words that match `query`: whole fields first, then prefixes, then the rest, each in
- * the order of `words`. `searchKeys[i]` is the search key of `words[i]`.
+ * Returns the items that match `query`: whole fields first, then prefixes, then the rest, each in
+ * the order of `items`. `searchKeys[i]` is the search key of `items[i]`.
  */
-export function searchWords<Item extends LessonText>(
-  words: Item[],
+export function searchItems<Item>(
+  items: Item[],
   searchKeys: string[],
   query: string,
+  listSpellings: (item: Item) => string[],
 ): Item[] {
   const queryKey = createSearchKey(query.replace(/([a-zü])[1-5]/gi, '$1'));
-  if (queryKey === '') return words;
-  // A key drops tones and the hamza, so a word spelled exactly as typed precedes its homographs.
+  if (queryKey === '') return items;
+  // A key drops tones and the hamza, so an item spelled exactly as typed precedes its homographs.
   const spelling = query.trim().toLowerCase();
   const prefixKey = SEPARATOR + queryKey;
   const wholeKey = prefixKey + SEPARATOR;
 
-  function getRank({ kkCyrl, kkArab, pinyin }: Item, key: string): number {
+  function getRank(item: Item, key: string): number {
     if (!key.includes(prefixKey)) return 3;
     if (!key.includes(wholeKey)) return 2;
-    return [kkCyrl, kkArab, pinyin].includes(spelling) ? 0 : 1;
+    return listSpellings(item).includes(spelling) ? 0 : 1;
   }
 
   const matchesByRank: Item[][] = [[], [], [], []];
   searchKeys.forEach((key, index) => {
-    if (key.includes(queryKey)) matchesByRank[getRank(words[index], key)].push(words[index]);
+    if (key.includes(queryKey)) matchesByRank[getRank(items[index], key)].push(items[index]);
   });
   return matchesByRank.flat();
 }

@@ -24,8 +24,8 @@ export const NO_MEDIAL_SYMBOL = '–';
 interface BlendCardProps {
   blend: Blend;
   selectedPart: BlendPart;
-  /** The part that is sounding, or `syllable` for the whole. */
-  activeId: string | null;
+  /** The part that is playing, or `syllable` for the whole. */
+  activeId: string | undefined;
   onSelectPart: (part: BlendPart) => void;
 }
 
@@ -40,16 +40,17 @@ export function BlendCard({
   const toneColor = TONE_COLORS[blend.tone];
   return (
     <Card style={styles.card}>
-      <View style={[styles.result, activeId === 'syllable' && styles.active]}>
+      {/* Android drops the radius of a flattened view that later gains a background. */}
+      <View collapsable={false} style={[styles.result, activeId === 'syllable' && styles.active]}>
         <Row gap={SPACING.lg}>
           <AppText language="zh" variant="display" weight="500" fixedSize={48}>
-            {blend.example.zh}
+            {blend.example.char}
           </AppText>
           <AppText language="en" variant="display" fixedSize={48} color={toneColor}>
             {blend.example.pinyin}
           </AppText>
         </Row>
-        <KazakhMeaning text={blend.example} color="textSecondary" align="center" />
+        <KazakhMeaning text={blend.example.kk} color="textSecondary" align="center" />
       </View>
       <TileGrid columnCount={BLEND_PARTS.length}>
         {BLEND_PARTS.map((part) => (
@@ -57,6 +58,7 @@ export function BlendCard({
             key={part}
             text={spellBlendPart(blend, part) || NO_MEDIAL_SYMBOL}
             aria-label={t(`pinyin.part-${part}`)}
+            aria-valuetext={spellBlendPart(blend, part) || t('pinyin.noMedial')}
             color={part === 'tone' ? toneColor : 'text'}
             isSelected={part === selectedPart}
             onPress={() => onSelectPart(part)}

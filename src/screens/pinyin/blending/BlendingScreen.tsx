@@ -46,7 +46,7 @@ export function BlendingScreen(): ReactNode {
     () => blends.find(({ example }) => example.pinyin === FIRST_SYLLABLE) ?? blends[0],
   );
   const [part, setPart] = useState<BlendPart>('initial');
-  const { activeId, playSteps } = useSyllablePlayback();
+  const { activeStep, playSteps } = useSyllablePlayback();
   const choices = sortInTeachingOrder(listBlendChoices(blends, blend, part), part);
 
   function selectPart(nextBlend: Blend, nextPart: BlendPart): void {
@@ -81,7 +81,7 @@ export function BlendingScreen(): ReactNode {
       <BlendCard
         blend={blend}
         selectedPart={part}
-        activeId={activeId}
+        activeId={activeStep?.id}
         onSelectPart={(nextPart) => selectPart(blend, nextPart)}
       />
       <ScrollView key={part} style={styles.choices} contentContainerStyle={styles.content}>

@@ -2,9 +2,10 @@ import { EXERCISE_TYPES } from '@tildes/domain/pinyin/exercises';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/lessons/DoubleTapGuard';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
+import { ProgressCount } from '@/components/lessons/ProgressCount';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -30,7 +31,9 @@ export function ExerciseScreen(): ReactNode {
         key="score"
         header={header}
         footer={
-          <Button icon="refresh" label={t('pinyin.newRound')} onPress={actions.restartExercise} />
+          <DoubleTapGuard>
+            <Button icon="refresh" label={t('pinyin.newRound')} onPress={actions.restartExercise} />
+          </DoubleTapGuard>
         }
       >
         <ScoreView total={questions.length} mistakes={mistakes} />
@@ -59,12 +62,7 @@ export function ExerciseScreen(): ReactNode {
           max={questions.length}
           style={layoutStyles.fill}
         />
-        <AppText
-          language="en"
-          variant="caption"
-          weight="700"
-          color="textSecondary"
-        >{`${questionIndex + 1} / ${questions.length}`}</AppText>
+        <ProgressCount value={questionIndex + 1} max={questions.length} />
       </Row>
       <QuestionCard key={questionIndex} question={question} choice={choice} />
     </Screen>

@@ -42,7 +42,7 @@ function Prompt({ question: { blank, answer }, choice }: QuestionCardProps): Rea
     );
   }
   return choice === answer ? (
-    <Notice color="success" icon="checkmark-circle" message={t('pinyin.correct')} />
+    <Notice isAnnounced color="success" icon="checkmark-circle" message={t('pinyin.correct')} />
   ) : (
     <Notice color="error" icon="close-circle" message={t('pinyin.incorrect', { answer })} />
   );

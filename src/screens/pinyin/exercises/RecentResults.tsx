@@ -7,7 +7,6 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { formatDay } from '@/i18n/formatDate';
 import { useI18n } from '@/i18n/useI18n';
 import { useRecords } from '@/storage/recordRepository';
-import { sortNewestFirst } from '@/storage/sortNewestFirst';
 
 import { exerciseResultRepository } from './exerciseResults';
 
@@ -20,16 +19,18 @@ export function RecentResults(): ReactNode {
     return <LoadStatusView status={status} onRetry={exerciseResultRepository.loadRecords} />;
   if (records.size === 0) return null;
 
-  const results = sortNewestFirst(records.values()).slice(0, MAX_RESULT_COUNT);
+  const results = [...records.values()]
+    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at))
+    .slice(0, MAX_RESULT_COUNT);
   return (
     <>
       <SectionTitle>{t('pinyin.results')}</SectionTitle>
       <ListGroup>
-        {results.map(({ id, type, score, total, createdAt }) => (
+        {results.map(({ id, type, score, total, at }) => (
           <ListRow
             key={id}
             label={t(`pinyin.exercise-${type}`)}
-            description={formatDay(new Date(createdAt), t)}
+            description={formatDay(new Date(at), t)}
             value={`${score} / ${total}`}
             valueLanguage="en"
           />

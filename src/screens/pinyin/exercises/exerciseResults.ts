@@ -6,10 +6,10 @@ import { createRecordRepository } from '@/storage/recordRepository';
 
 const exerciseResultSchema = z.object({
   id: z.string(),
-  createdAt: z.iso.datetime(),
   type: z.enum(EXERCISE_TYPES),
   score: z.int().min(0),
   total: z.int().min(1),
+  at: z.iso.datetime(),
 });
 
 type ExerciseResult = z.infer<typeof exerciseResultSchema>;
@@ -20,12 +20,10 @@ export const exerciseResultRepository = createRecordRepository(
   (result) => result.id,
 );
 
-export function saveExerciseResult(
-  result: Omit<ExerciseResult, 'id' | 'createdAt'>,
-): Promise<boolean> {
+export function saveExerciseResult(result: Omit<ExerciseResult, 'id' | 'at'>): Promise<boolean> {
   return exerciseResultRepository.saveRecord({
     ...result,
     id: randomUUID(),
-    createdAt: new Date().toISOString(),
+    at: new Date().toISOString(),
   });
 }

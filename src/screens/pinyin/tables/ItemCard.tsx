@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 
 import { usePlayback } from '@/components/audio/usePlayback';
 import { KazakhMeaning } from '@/components/lessons/KazakhMeaning';
+import { getSpelling } from '@/components/lessons/KazakhText';
 import { PinyinText } from '@/components/PinyinText';
 import { Row } from '@/components/Row';
 import { Tile } from '@/components/Tile';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { getPinyinSounds } from '@/content/syllableAudio';
 import { useI18n } from '@/i18n/useI18n';
+import { selectKazakhScript, useSettings } from '@/storage/settings';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -17,9 +20,10 @@ export function ItemCard({ item: { hint, example } }: { item: PinyinItem }): Rea
   const { t } = useI18n();
   const styles = useStyles();
   const { playSounds } = usePlayback();
+  useAnnouncement(getSpelling(hint, useSettings(selectKazakhScript)));
   return (
     <Row gap={SPACING.md} style={styles.card}>
-      <KazakhMeaning aria-live="polite" text={hint} variant="label" style={layoutStyles.fill} />
+      <KazakhMeaning text={hint} variant="label" style={layoutStyles.fill} />
       <Tile
         aria-label={t('pinyin.example', { text: example.zh })}
         onPress={() => playSounds(getPinyinSounds(example.pinyin))}

@@ -25,9 +25,9 @@ export function ItemGroup({ items, selectedItem, onSelect }: ItemGroupProps): Re
       isSelected: item === selectedItem,
       onPress: () => onSelect(item),
     };
-    if (kind === 'tone') return <ToneCard key={item.text} {...props} />;
+    if (kind === 'tone') return <ToneCard key={item.id} {...props} />;
     return (
-      <PinyinTile key={item.text} {...props}>
+      <PinyinTile key={item.id} {...props}>
         <KazakhMeaning text={item.approximation} variant="caption" color="textHint" />
       </PinyinTile>
     );

@@ -1,5 +1,4 @@
 import type { PinyinItem } from '@tildes/domain/pinyin/lessons';
-import { getSpokenSyllable } from '@tildes/domain/pinyin/syllables';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -11,15 +10,15 @@ import { Screen } from '@/components/Screen';
 import { getPinyinSounds } from '@/content/syllableAudio';
 import { useI18n } from '@/i18n/useI18n';
 import type { Sound } from '@/services/audio/sounds';
+import { getSettings } from '@/storage/settings';
 
 import { ItemCard } from './ItemCard';
 import { ItemGroup } from './ItemGroup';
 import { listTableItems, PINYIN_TABLES } from './tables';
 import { VoiceToggle } from './VoiceToggle';
 
-/** Only in the table of tones does the absence of a mark mean the neutral tone. */
-function getItemSounds({ kind, text }: PinyinItem): Sound[] {
-  return getPinyinSounds(kind === 'tone' ? text : getSpokenSyllable(text));
+function getItemSounds(item: PinyinItem): Sound[] {
+  return getPinyinSounds(item[`audio${getSettings().pinyinVoice}`]);
 }
 
 export function TableScreen(): ReactNode {
@@ -27,12 +26,12 @@ export function TableScreen(): ReactNode {
   const params = useLocalSearchParams<{ table: string }>();
   const table = PINYIN_TABLES.find(({ id }) => id === params.table) ?? PINYIN_TABLES[0];
   const items = listTableItems(table);
-  const [selectedText, setSelectedText] = useState('');
-  const selectedItem = items.find(({ text }) => text === selectedText) ?? items[0];
+  const [selectedId, setSelectedId] = useState('');
+  const selectedItem = items.find(({ id }) => id === selectedId) ?? items[0];
   const { playSounds } = usePlayback();
 
   function selectItem(item: PinyinItem): void {
-    setSelectedText(item.text);
+    setSelectedId(item.id);
     void playSounds(getItemSounds(item));
   }
 

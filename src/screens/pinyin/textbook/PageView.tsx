@@ -20,13 +20,13 @@ interface PageViewProps {
   playback: SyllablePlayback;
 }
 
-/** A page of the primer. While it is read through, it scrolls to the section that is sounding. */
+/** A page of the primer. While it is read through, it scrolls to the section that is playing. */
 export function PageView({ page, steps, playback }: PageViewProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const sectionOffsets = useRef<Record<string, number>>({});
   const isMotionReduced = useReducedMotion();
   const activeSection = playback.isPlayingSequence
-    ? PAGE_SECTIONS.find((section) => playback.activeId?.startsWith(section))
+    ? PAGE_SECTIONS.find((section) => playback.activeStep?.id.startsWith(section))
     : undefined;
 
   useEffect(() => {

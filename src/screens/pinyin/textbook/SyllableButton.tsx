@@ -11,7 +11,7 @@ interface SyllableButtonProps extends TouchableProps {
   playback: SyllablePlayback;
 }
 
-/** Print that plays when tapped and is highlighted while it sounds. */
+/** Text that plays its syllable when tapped and is highlighted meanwhile. */
 export function SyllableButton({
   step,
   playback,
@@ -19,7 +19,7 @@ export function SyllableButton({
   ...props
 }: SyllableButtonProps): ReactNode {
   const styles = useStyles();
-  const isActive = playback.activeId === step.id;
+  const isActive = playback.activeStep?.id === step.id;
   return (
     <Touchable
       {...props}

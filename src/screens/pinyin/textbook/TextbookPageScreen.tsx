@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
-import { Row } from '@/components/Row';
+import { Pager } from '@/components/lessons/Pager';
+import { WakeLock } from '@/components/lessons/WakeLock';
 import { Screen } from '@/components/Screen';
 import { loadTextbook } from '@/content/pinyinLessons';
 import { useI18n } from '@/i18n/useI18n';
@@ -28,32 +28,26 @@ export function TextbookPageScreen(): ReactNode {
     playback.playSteps(PAGE_SECTIONS.flatMap((section) => steps[section].flat()));
   }
 
-  function turnPage(step: number): void {
+  function selectPage(index: number): void {
     playback.stopSteps();
-    router.setParams({ page: pageNumber + step });
+    router.setParams({ page: index + 1 });
   }
 
   const footer = (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        label={t('pinyin.previousPage')}
-        disabled={pageNumber === 1}
-        onPress={() => turnPage(-1)}
-      />
+    <Pager
+      catalogue="pinyin"
+      index={pageNumber - 1}
+      count={pages.length}
+      isCyclic={false}
+      onChange={selectPage}
+    >
       <Button
         icon={isReading ? 'stop' : 'volume-high'}
         label={t(isReading ? 'speech.stopPlayback' : 'pinyin.readPage')}
         onPress={isReading ? playback.stopSteps : readPage}
         style={layoutStyles.fill}
       />
-      <IconButton
-        icon="chevron-forward"
-        label={t('pinyin.nextPage')}
-        disabled={pageNumber === pages.length}
-        onPress={() => turnPage(1)}
-      />
-    </Row>
+    </Pager>
   );
 
   return (
@@ -63,6 +57,7 @@ export function TextbookPageScreen(): ReactNode {
       footer={footer}
     >
       <PageView key={pageNumber} page={page} steps={steps} playback={playback} />
+      {isReading && <WakeLock />}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function TextbookScreen(): ReactNode {
               aria-label={title}
               accessibilityHint={letters.join(', ')}
               onPress={() =>
-                router.push({ pathname: '/learn/pinyin/textbook/[page]', params: { page } })
+                router.navigate({ pathname: '/learn/pinyin/textbook/[page]', params: { page } })
               }
               style={styles.tile}
             >
