@@ -1,7 +1,7 @@
 import type { CharacterAttributes } from './character';
 import { getTone, removeToneMarks } from './tones';
 
-export interface SyllableIndexEntry {
+interface SyllableIndexEntry {
   /** The capitalized first letter of `syllable`. */
   letter: string;
   /** Without its tone mark. */
