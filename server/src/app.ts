@@ -1,5 +1,6 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import nocache from 'nocache';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Engines } from './engines';
@@ -48,7 +49,8 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', config.trustedProxies);
   app.disable('etag');
-  app.use(createRequestLogger(logger), helmet(), ...middleware);
+  // Without no-store, iOS keeps responses in its URL cache, where deleting the account misses them.
+  app.use(createRequestLogger(logger), helmet(), nocache(), ...middleware);
   app.use(createHealthRouter(engines, feedbackRepository));
   app.use(createRateLimiter(config.rateLimitPerMinute));
   app.use(createTranslationRouter(bindTranslationService));

@@ -85,3 +85,9 @@ it('answers 415 for a compressed body', async () => {
   });
   expect(response.status).toBe(415);
 });
+
+it('forbids clients to cache a translation', async () => {
+  const { http } = await startTestServer();
+  const response = await http.post('/translate').send(TRANSLATE_BODY);
+  expect(response.headers['cache-control']).toContain('no-store');
+});
