@@ -4,7 +4,7 @@ import type { Adapters } from '@/services/ServicesProvider';
 
 import { createFakeTranslationApi } from './fakeTranslationApi';
 
-export const KAZAKH_VOICE: Voice = { id: 'aru', name: 'Aru', language: 'kk', locale: 'kk-KZ' };
+const KAZAKH_VOICE: Voice = { id: 'aru', name: 'Aru', language: 'kk', locale: 'kk-KZ' };
 export const CHINESE_VOICE: Voice = {
   id: 'ting',
   name: 'Tingting',

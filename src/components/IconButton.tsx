@@ -7,7 +7,7 @@ import { useControlColors, type ControlVariant } from './controlColors';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export const LARGE_BUTTON_SIZE = 64;
+const LARGE_BUTTON_SIZE = 64;
 
 export interface IconButtonProps extends TouchableProps {
   icon: IconName;

@@ -53,7 +53,7 @@ test('re-encodes a small image as JPEG at its own size', async () => {
 
 test('downscales a large image', async () => {
   const image = await createPicker(4800, 3600).picker.pickImage('camera');
-  expect(image).toMatchObject({ width: 2400, height: 1800 });
+  expect(image).toMatchObject({ width: 2000, height: 1500 });
 });
 
 test("deletes the picker's copy even when it cannot be decoded", async () => {

@@ -29,7 +29,7 @@ export interface ImagePicker {
 }
 
 /** The most that the server's OCR uses. A JPEG of this size is far below the 10 MB upload limit. */
-const MAX_PIXEL_COUNT = 2400 * 1800;
+const MAX_PIXEL_COUNT = 2000 * 1500;
 const JPEG_QUALITY = 0.9;
 
 // Re-encoding converts HEIC, applies the EXIF rotation and drops the location.

@@ -14,8 +14,8 @@ export const INTERFACE_LANGUAGES = ['kk-Arab', 'kk-Cyrl', 'zh', 'en'] as const;
 export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 
 export const FONT_SIZES = ['S', 'M', 'L', 'XL'] as const;
-export const BUBBLE_COLOR_NAMES = ['blue', 'green', 'yellow', 'pink'] as const;
-export const PAGE_COLOR_NAMES = ['grey', 'blue', 'green', 'pink'] as const;
+const BUBBLE_COLOR_NAMES = ['blue', 'green', 'yellow', 'pink'] as const;
+const PAGE_COLOR_NAMES = ['grey', 'blue', 'green', 'pink'] as const;
 export const PHOTO_MODES = ['general', 'lab', 'bill'] as const;
 export const SPEECH_RATE_RANGE = { min: 0.5, max: 2 };
 
