@@ -21,7 +21,7 @@ const SCREENSHOT_VARIANTS = [
 ];
 
 const BROWSER_BUILD_SERVER = {
-  command: `expo export dev --platform web --clear && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
+  command: `expo export --platform web dev && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
   env: { EXPO_PUBLIC_SERVER_URL: `http://localhost:${SERVER_PORT}`, NO_UPDATE_CHECK: '1' },
   port: APP_PORT,
   timeout: 600_000,
