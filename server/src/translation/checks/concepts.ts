@@ -1,4 +1,5 @@
 import { defineConcept, invertUnderNegation } from './concept';
+import { KAZAKH_PROHIBITION } from './kazakhNegation';
 
 const KAZAKH_SIDE =
   '(?:жа[қғ]|қол|ая[қғ]|көз|құла[қғ]|бүйір|бүйре[кг]|өкпе|иы[қғ]|тізе|жамбас|танау|шынта[қғ]|тобы[қғ])~';
@@ -112,6 +113,13 @@ const NEGATIVE_RESULT = defineConcept(
   ['теріс (?:нәтиже|шық)~|нәтиже~ теріс', '阴性', 'negative', 'отрицательн~'],
   ['теріс|негатив~', '[阴负]', 'bad', 'негатив~'],
 );
+// "Bad" or "hard" can paraphrase a plain negation, but not "do not".
+// prettier-ignore
+const PROHIBITION = defineConcept(
+  [KAZAKH_PROHIBITION, '(?<!要)不要(?!紧)|禁止|严禁|勿|(?:^|[，请先万也就])别(?![的人处墅嘌])', "(?:^|please )(?:don't(?! you)|do not|never)|must not", 'нельзя|не ~[ий]те(?:сь)?(?![^.]*\\?)'],
+  ['тыйым~|аулақ|сақ~|бас тарт~|жоқ|ең көбі|~[мбп][ае](?:й~|с[ыі]н|у~|(?=[,.!]))|~с[ыі]з', '[不别禁忌免戒防]|最多|放心', 'no|not|avoid~|without|forbid~|prohibit~|ban~|stop|out|away|at most', 'не|избега~|запре[щт]~|без|максимум'],
+  ['~', '.', '~', '~'],
+);
 
 /** A translation must keep these. */
 export const REQUIRED_CONCEPTS = [
@@ -122,6 +130,7 @@ export const REQUIRED_CONCEPTS = [
   BEFORE_MEAL,
   AFTER_MEAL,
   EVERY_OTHER_DAY,
+  PROHIBITION,
 ];
 
 /** These have too many paraphrases to be required, but one must not turn into the other. */

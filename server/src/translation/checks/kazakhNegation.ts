@@ -1,17 +1,17 @@
 /** Nouns that end like a verb with the negative suffix: өкпеңіз is "your lungs". */
 // prettier-ignore
 const NOUNS = [
-  'өкпе', 'бөлме', 'екпе', 'бөртпе', 'түйме', 'көрпе', 'сорпа', 'кеме', 'жұма', 'шама', 'мекеме',
-  'жиырма', 'демікпе', 'анықтама', 'жолдама', 'сынама', 'сараптама', 'қаптама', 'хабарлама',
+  'өкпе', 'екпе', 'бөртпе', 'түйме', 'көрпе', 'сорпа', 'кеме', 'жұма', 'шама', 'мекеме',
+  'жиырма', 'демікпе', 'анықтама', 'жолдама', 'сынама', 'сараптама',
   'бағдарлама', 'жарнама', 'сәлемдеме', 'сауалнама', 'аялдама', 'көшірме', 'үстеме',
-  'таңба', 'қолтаңба', 'тұнба', 'астма', 'экзема', 'схема', 'норма', 'форма',
-  'бастама', 'фирма', 'ферма', 'проблема', '~грамма', '~[иткнфл]ома', '~[аи]зма',
+  'қолтаңба', 'тұнба', 'астма', 'экзема', 'схема', 'норма', 'форма',
+  'фирма', 'ферма', 'проблема', '~грамма', '~[иткнфл]ома', '~[аи]зма',
 ];
 /** Verb forms after these stems are not negative either: тұмау is "flu" and қамады "locked up". */
 const OTHER_LOOKALIKES = 'немесе|тұма[уй]|көмей|самай|сарымай|жақпамай|(?:қама|жама)(?![м])|демеу';
-/** Many more nouns end in -лама or -теме. An imperative would end its clause. */
-const DERIVED_NOUN = '~[лтдн][ае]м[ае]ң[ыі]з (?!де|және|ал |бірақ)';
-const LOOKALIKE = `${OTHER_LOOKALIKES}|${DERIVED_NOUN}|(?:${NOUNS.join('|')})(?:ң[ыі]з|с[ыі]н|(?!\\p{L}))`;
+/** Бөлмеңіз is "your room" inside a clause and "do not split" at its end. */
+const NOUN_INSIDE_CLAUSE = '(?:бөлме|таңба|~[лтдн][ае]м[ае])ң[ыі]з (?!де|және|ал |бірақ)';
+const LOOKALIKE = `${OTHER_LOOKALIKES}|${NOUN_INSIDE_CLAUSE}|бөлме(?:сін|(?!\\p{L}))|(?:${NOUNS.join('|')})(?:ң[ыі]з|с[ыі]н|(?!\\p{L}))`;
 
 /** The suffix assimilates to the last sound of the verb stem: барма, жазба, ішпе. */
 const NEGATIVE_STEM = `(?!${LOOKALIKE})\\p{L}+?(?:[аәеиоөұүыіуюярлй]м|[зжмнң]б|[кқпстш]п)[ае]`;
@@ -24,9 +24,11 @@ const AUXILIARY_VERB = '(?:тұр(?!ып)|жат|жүр|отыр|қал|қой|�
 export const DEFINITE_KAZAKH_NEGATION = [
   '(?<![ғқ]ана |тікелей )емес(?! пе)~',
   'жоқ(?:пын|сыз|сың|пыз|ты~)?',
-  `(?!әйтпесе|жетіспе|болмаса |болдырмау|қоспағанда)${NEGATIVE_STEM}(?:${FINITE_ENDING}|й ${AUXILIARY_VERB}|(?:с[ыі]н|ш[ыі])${CLAUSE_END})`,
+  `(?!әйтпесе|жетіспе|болмаса |болдырмау|қоспағанда)${NEGATIVE_STEM}(?:${FINITE_ENDING}|й(?:[- ]ақ)? ${AUXILIARY_VERB}|(?:с[ыі]н|ш[ыі])${CLAUSE_END})`,
   `(?:ішпе|жеме|берме|барма|келме|қолданба|істеме|тиіспе|қимылдама)${CLAUSE_END}`,
 ].join('|');
+
+export const KAZAKH_PROHIBITION = `${NEGATIVE_STEM}ң[ыі]з(?:д[ае]р)?(?:ш[ыі])?${CLAUSE_END}`;
 
 /** Also converbs ("without eating"), the privative -сыз and words of prohibition or restriction. */
 export const POSSIBLE_KAZAKH_NEGATION = [

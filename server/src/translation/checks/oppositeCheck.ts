@@ -2,7 +2,7 @@ import type { Concept } from './concept';
 import { OPPOSITE_PAIRS, REQUIRED_CONCEPTS } from './concepts';
 import type { Sentence } from './sentence';
 
-/** Whether `other` drops a side, a limit or a time that `sentence` states, or says its opposite. */
+/** Whether `other` drops a side, limit, time or prohibition of `sentence`, or says its opposite. */
 export function hasContradiction(sentence: Sentence, other: Sentence): boolean {
   const isMissing = (concept: Concept): boolean =>
     concept.isStated(sentence) && !concept.isPossible(other);

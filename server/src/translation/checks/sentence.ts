@@ -18,6 +18,7 @@ export function matchesPattern(
   return text.search(patterns[language]) >= 0;
 }
 
+/** Chinese often has no comma between a condition and its consequence, which starts with 就. */
 export function splitClauses({ text, language }: Sentence): Sentence[] {
-  return text.split(/[,;:](?!\d)|[，；：]/).map((clause) => ({ text: clause, language }));
+  return text.split(/[,;:](?!\d)|[，；：]|(?=就)/).map((clause) => ({ text: clause, language }));
 }

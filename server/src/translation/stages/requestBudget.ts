@@ -10,13 +10,17 @@ export interface SentenceJob {
   bestCandidate: Candidate;
 }
 
-/** The model work of one request, in tokens of greedy search. 2,000 Han characters are 1,400. */
-export const REQUEST_BUDGET = 2800;
+// Costs are in tokens of greedy search. One pass over 2,000 Han characters costs 1,400.
+
+/** No retry starts that would raise the total cost of a request above this. */
+export const REQUEST_BUDGET = 1900;
+/** Only hundreds of very short sentences cost more than this in one pass. */
+const MAX_FIRST_STAGE_COST = 2600;
 
 /** Each change applies to one sentence after another until the first stages cost `maxCost`. */
 const SIMPLIFICATIONS = [
   { maxCost: 900, change: { beamWidth: 1 } },
-  { maxCost: 2200, change: { usesPivot: false } },
+  { maxCost: 1400, change: { usesPivot: false } },
 ];
 
 function estimateNextCost({ tokenCount, remainingStages: [stage] }: SentenceJob): number {
@@ -27,14 +31,14 @@ export function sumNextCosts(jobs: SentenceJob[]): number {
   return jobs.reduce((sum, job) => sum + estimateNextCost(job), 0);
 }
 
-/** Makes the first stages of a long text cheaper, and throws if even that exceeds the budget. */
+/** Makes the first stages of a long text cheaper, and throws if they are still too costly. */
 export function fitFirstStages(jobs: SentenceJob[]): void {
   for (const { maxCost, change } of SIMPLIFICATIONS) {
     for (const { remainingStages } of jobs) {
       if (sumNextCosts(jobs) > maxCost) remainingStages[0] = { ...remainingStages[0], ...change };
     }
   }
-  if (sumNextCosts(jobs) > REQUEST_BUDGET) {
+  if (sumNextCosts(jobs) > MAX_FIRST_STAGE_COST) {
     throw new ServiceError(
       'payload_too_large',
       `${jobs.length} distinct sentences are too many to translate in one request.`,

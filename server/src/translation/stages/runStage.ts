@@ -7,13 +7,15 @@ import { prepareModelInput } from './prepareModelInput';
 import { runBatches, type ModelAccess } from './runBatches';
 import type { Stage } from './stagePlan';
 
-/** The adapter was trained only on directions from and to Kazakh, and without control bits. */
-function createTask(texts: string[], { source, target }: Direction, stage: Stage): TranslationTask {
-  const adapterScale = source === 'kk' || target === 'kk' ? stage.adapterScale : 0;
-  // English "you" does not say how to address the listener, and the model's default is informal.
+function createTask(
+  texts: string[],
+  { source, target }: Direction,
+  { beamWidth, adapterScale }: Stage,
+): TranslationTask {
+  // The base model renders English "you" informally. The adapter was trained without this bit.
   const isFormal = source === 'en' && target !== 'zh' && adapterScale === 0;
   const sentences = texts.map((text) => ({ text }));
-  return { source, target, sentences, beamWidth: stage.beamWidth, adapterScale, isFormal };
+  return { source, target, sentences, beamWidth, adapterScale, isFormal };
 }
 
 /** Returns the hypotheses for each of `texts`. */

@@ -59,7 +59,7 @@ describeWithFiles('translation engine', REQUIRED_PATHS, () => {
 
     it.each([
       ['这件衣服两百六十元。', /260 юан/],
-      ['手术前不要吃二甲双胍。', /метформин.*(ма|ме|па|пе)(ңыз|ңіз)/i],
+      ['手术前不要吃二甲双胍。', /метформин.*[мбп][ае]ң[ыі]з/i],
       ['体温超过38.5度。', /38[.,]5/],
     ])('keeps the facts of %s', async (text, expected) => {
       expect(await translateText(text)).toMatchObject({
