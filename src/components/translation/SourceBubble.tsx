@@ -15,18 +15,20 @@ interface SourceBubbleProps {
   text: string;
   language: Language;
   mode: HistoryEntry['mode'];
+  /** For one column of the side-by-side layout. */
+  isNarrow?: boolean;
 }
 
-export function SourceBubble({ text, language, mode }: SourceBubbleProps): ReactNode {
+export function SourceBubble({ text, language, mode, isNarrow }: SourceBubbleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row style={styles.bubble}>
-      {mode !== 'text' && <Icon name={MODE_ICONS[mode]} size={16} color="textHint" />}
+    <Row style={[styles.bubble, isNarrow && styles.narrow]}>
+      {mode !== 'text' && !isNarrow && <Icon name={MODE_ICONS[mode]} size={16} color="textHint" />}
       <NumberHighlightText
         selectable
         text={text}
         language={language}
-        variant="bodyLarge"
+        variant={isNarrow ? 'body' : 'bodyLarge'}
         weight="500"
         align="natural"
         style={layoutStyles.shrink}
@@ -48,4 +50,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.card,
     boxShadow: SHADOWS.control,
   },
+  narrow: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.tile },
 }));

@@ -33,7 +33,12 @@ export function TranslationBubbles({
   const isLarge = isStacked && entry.resultText.length <= maxLargeLength;
 
   const source = (
-    <SourceBubble text={entry.sourceText} language={entry.sourceLang} mode={entry.mode} />
+    <SourceBubble
+      text={entry.sourceText}
+      language={entry.sourceLang}
+      mode={entry.mode}
+      isNarrow={!isStacked}
+    />
   );
   // The warning comes first, so that it is seen even when a long result has to be scrolled.
   const warning = entry.isUnverified && <UnverifiedNotice reader="speaker" />;

@@ -6,6 +6,7 @@ import { MissingVoiceHint } from '@/components/audio/MissingVoiceHint';
 import { LoadingLabel } from '@/components/LoadingLabel';
 import { Row } from '@/components/Row';
 import { UnverifiedNotice } from '@/components/translation/UnverifiedNotice';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useI18n } from '@/i18n/useI18n';
 import type { Turn } from '@/services/turns/turn';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -20,6 +21,7 @@ const MAX_LARGE_TEXT_LENGTH = 48;
 export function IncomingTurn({ turn, isLatest }: { turn: Turn; isLatest: boolean }): ReactNode {
   const { t } = useI18n();
   const half = useHalfAppearance();
+  const maxLargeLength = MAX_LARGE_TEXT_LENGTH / (useIsShortWindow() ? 2 : 1);
 
   if (turn.status === 'failed') {
     return (
@@ -44,10 +46,7 @@ export function IncomingTurn({ turn, isLatest }: { turn: Turn; isLatest: boolean
     <View style={styles.turn}>
       {isUnverified && <UnverifiedNotice reader="listener" />}
       {isLatest && (
-        <AppText
-          variant={text.length <= MAX_LARGE_TEXT_LENGTH ? 'result' : 'heading'}
-          color={half.text}
-        >
+        <AppText variant={text.length <= maxLargeLength ? 'result' : 'heading'} color={half.text}>
           {text}
         </AppText>
       )}

@@ -34,7 +34,9 @@ interface TurnPanelProps {
 /** The scrolling middle of the Translate screen. */
 export function TurnPanel({ turn, languages, onRetry, onSelectPhrase }: TurnPanelProps): ReactNode {
   const { t } = useI18n();
-  const icon = useIsShortWindow() ? undefined : 'chatbubble-ellipses';
+  const isShortWindow = useIsShortWindow();
+  const icon = isShortWindow ? undefined : 'chatbubble-ellipses';
+  const suggestions = isShortWindow ? SUGGESTED_PHRASES.slice(0, 2) : SUGGESTED_PHRASES;
 
   return (
     <ScrollView
@@ -45,7 +47,7 @@ export function TurnPanel({ turn, languages, onRetry, onSelectPhrase }: TurnPane
       {turn === undefined && (
         <StatusView icon={icon} title={t('translate.emptyTitle')}>
           <Row style={styles.suggestions}>
-            {SUGGESTED_PHRASES.map((phrase) => (
+            {suggestions.map((phrase) => (
               <Chip
                 key={phrase.id}
                 label={getPhraseText(phrase, languages.source)}
