@@ -63,8 +63,8 @@ export const floresSuite = createChrfSuite('flores', [
 
 /** The minimum is the score with `--untuned`, less 0.5. */
 export const tatoebaSuite = createChrfSuite('tatoeba', [
-  ['en', 'kk', TATOEBA_ENGLISH, 0],
-  ['kk', 'en', TATOEBA_ENGLISH, 0],
-  ['ru', 'kk', TATOEBA_RUSSIAN, 51.9 - 0.5],
-  ['kk', 'ru', TATOEBA_RUSSIAN, 52.4 - 0.5],
+  ['en', 'kk', TATOEBA_ENGLISH, 53.78 - 0.5],
+  ['kk', 'en', TATOEBA_ENGLISH, 60.34 - 0.5],
+  ['ru', 'kk', TATOEBA_RUSSIAN, 52.41 - 0.5],
+  ['kk', 'ru', TATOEBA_RUSSIAN, 53.07 - 0.5],
 ]);

@@ -2,7 +2,7 @@ import type { Language, SpokenLanguage } from '@tildes/domain/languages';
 import type { ApiClient } from '../../dev/apiClient';
 import type { TranslatedText } from '../../src/translation/translationService';
 
-export interface SourceRow {
+interface SourceRow {
   source_language: SpokenLanguage;
   target_language: SpokenLanguage;
   source: string;

@@ -19,7 +19,7 @@ export interface TranslatedText {
   isUnverified: boolean;
 }
 
-export interface TranslationResult extends TranslatedText {
+interface TranslationResult extends TranslatedText {
   pinyin: string | null;
 }
 

@@ -74,7 +74,7 @@ export function findTerms(sentence: Sentence): GlossaryTerm[][] {
   );
 }
 
-export function containsTerm(sentence: Sentence, term: GlossaryTerm): boolean {
+function containsTerm(sentence: Sentence, term: GlossaryTerm): boolean {
   return term.targetStems[sentence.language].some((stem) =>
     compileStem(stem, sentence).test(sentence.text),
   );

@@ -2,7 +2,7 @@ import type { GraphBuilder, Value } from '../../onnx/graphBuilder';
 import { HEAD_COUNT, HEAD_WIDTH, MODEL_WIDTH } from '../modelDimensions';
 
 /** Each tensor is [batch, heads, length, 64]. */
-export interface AttentionInputs {
+interface AttentionInputs {
   queries: Value;
   keys: Value;
   values: Value;

@@ -10,7 +10,7 @@ import { buildEncoder } from './encoder';
 import { buildMemoryProjection } from './memoryProjection';
 import type { LanguageWeights, WeightFormat } from './networkContext';
 
-export interface WeightOptions {
+interface WeightOptions {
   /** The directory of the `.ttpack.gz` files. */
   modelDirectory: string;
   /** `null` runs the base model, on which a task's `adapterScale` has no effect. */

@@ -1,7 +1,7 @@
 import type { GraphBuilder, Value } from '../../onnx/graphBuilder';
 import type { Matrix } from '../weights/storedTensor';
 
-export interface QuantizedActivations {
+interface QuantizedActivations {
   codes: Value;
   zeroPoint: Value;
   /** The largest magnitude of each token's vector. */

@@ -5,7 +5,7 @@ const FREQUENCY_COUNT = HEAD_WIDTH / 2;
 const FREQUENCY_BASE = 10_000;
 
 /** Rotates heads [batch, heads, length, 64] by their positions. */
-export type RotateHeads = (heads: Value) => Value;
+type RotateHeads = (heads: Value) => Value;
 
 function addAngleTable(graph: GraphBuilder, mapAngle: (angle: number) => number): Value {
   const table = new Float32Array(MAX_SEQUENCE_LENGTH * FREQUENCY_COUNT).map((_value, index) => {

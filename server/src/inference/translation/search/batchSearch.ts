@@ -19,7 +19,7 @@ export interface BatchEntry {
   search: SentenceSearch;
 }
 
-export interface BatchOptions {
+interface BatchOptions {
   sourceModel: Pick<LanguageModel, 'embeddingTable' | 'encoder'>;
   targetModel: Pick<LanguageModel, 'embeddingTable' | 'memoryProjection' | 'decoderStep'>;
   adapterScale: number;

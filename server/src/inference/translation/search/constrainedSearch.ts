@@ -12,7 +12,7 @@ import {
   type StemConstraint,
 } from './stemConstraint';
 
-export interface ConstrainedSearchOptions {
+interface ConstrainedSearchOptions {
   beamWidth: number;
   stems: StemConstraint[];
   bannedStrings: string[];

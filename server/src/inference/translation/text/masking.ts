@@ -1,13 +1,13 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
 import { TAG_PATTERN, type Tokenizer } from './tokenizer';
 
-export interface MaskingContext {
+interface MaskingContext {
   sourceLanguage: SpokenLanguage;
   sourceTokenizer: Tokenizer;
   targetTokenizer: Tokenizer;
 }
 
-export interface MaskedText {
+interface MaskedText {
   text: string;
   /** The text that `<e0>`, `<e1>` and so on stand for. */
   placeholderValues: string[];

@@ -10,7 +10,7 @@ export interface LowRankUpdate {
   up: Matrix;
 }
 
-export interface Adapter {
+interface Adapter {
   getLowRankUpdate(language: SpokenLanguage, matrixName: string): LowRankUpdate | undefined;
 }
 

@@ -4,7 +4,7 @@ import { ByteReader } from '../../onnx/byteReader';
 import type { VocabularyEntry } from '../text/tokenizer';
 import { computePayloadLength, type StoredTensor } from './storedTensor';
 
-export interface WeightPack {
+interface WeightPack {
   vocabulary: VocabularyEntry[];
   tensors: Map<string, StoredTensor>;
 }
