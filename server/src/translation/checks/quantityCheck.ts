@@ -61,6 +61,7 @@ export function findMissingQuantities(sentence: Sentence, other: Sentence): Quan
     )
     .filter((quantity) => {
       const isCompatible = (candidate: Quantity): boolean =>
+        candidate.identifier === quantity.identifier &&
         isUnitCompatible(quantity, candidate, other);
       return !(
         isOptional(quantity, other, unused) ||

@@ -1,4 +1,4 @@
-import { findSpans, type NumberReading, type NumberSpan } from './numberSpan';
+import { findSpans, matchIdentifier, type NumberReading, type NumberSpan } from './numberSpan';
 
 // prettier-ignore
 const VALUES: Record<string, number> = {
@@ -35,8 +35,9 @@ function isCount(before: string, numeral: string, after: string): boolean {
 
 function readNumeral({ 0: numeral, index, input }: RegExpExecArray): NumberReading {
   if (numeral.length > 1) {
-    const value = Number(Array.from(numeral, (digit) => VALUES[digit]).join(''));
-    return { value, isDefinite: true, isClosed: true };
+    const digits = Array.from(numeral, (digit) => VALUES[digit]).join('');
+    const identifier = matchIdentifier(digits);
+    return { value: Number(digits), isDefinite: true, isClosed: true, identifier };
   }
   const before = input.slice(0, index);
   const after = input.slice(index + 1);

@@ -1,5 +1,5 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
-import { findSpans, type NumberReading, type NumberSpan } from './numberSpan';
+import { findSpans, matchIdentifier, type NumberReading, type NumberSpan } from './numberSpan';
 
 const CLOCK_TIME = String.raw`(?<hour>[01]?\d|2[0-4]):(?<minute>[0-5]\d)`;
 const POINT_NUMBER = String.raw`(?<whole>[1-9]\d{0,2}(?:[ ,]\d{3})+|\d+)(?:\.(?<fraction>\d+))?`;
@@ -20,10 +20,10 @@ function readClockTime(hour: number, minute: number): NumberReading {
   return { value: hour + minute / 60, isDefinite: true, isClosed: true, alternatives };
 }
 
-function readDigits({ groups = {} }: RegExpExecArray): NumberReading {
+function readDigits({ 0: digits, groups = {} }: RegExpExecArray): NumberReading {
   if (groups.hour) return readClockTime(Number(groups.hour), Number(groups.minute));
   const value = Number(`${groups.whole.replace(/\D/g, '')}.${groups.fraction ?? 0}`);
-  return { value, isDefinite: true, isDigits: true };
+  return { value, isDefinite: true, isDigits: true, identifier: matchIdentifier(digits) };
 }
 
 function readRomanNumeral([numeral]: RegExpExecArray): NumberReading {

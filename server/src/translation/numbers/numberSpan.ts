@@ -7,6 +7,8 @@ export interface NumberSpan {
   isDefinite: boolean;
   /** Written wholly in digits. */
   isDigits?: boolean;
+  /** The digits of a phone or ID number, whose leading zeros or last digits `value` loses. */
+  identifier?: string;
   /** An ordinal or a word with a case suffix, which no further number word can continue. */
   isClosed?: boolean;
   /** Other lists of numbers that say the same, such as [3, 30] and [3.5] for 15:30. */
@@ -14,6 +16,11 @@ export interface NumberSpan {
 }
 
 export type NumberReading = Omit<NumberSpan, 'start' | 'end'>;
+
+/** A double keeps 15 digits. Two digits with a leading zero are a day or a month. */
+export function matchIdentifier(digits: string): string | undefined {
+  return /^(?:0\d{2,}|\d{16,})$/.exec(digits)?.[0];
+}
 
 /** Reads every match of the global `pattern`, and skips those for which `readMatch` finds none. */
 export function findSpans(

@@ -17,7 +17,7 @@ function separateWord(word: string, language: SpokenLanguage): string {
  * Returns the stem with the capitals of its name, for which the model has other tokens.
  * A stem far shorter than any name is good enough to accept a translation, but not to force one.
  */
-function findForcibleStem(stem: string, names: string[]): string | undefined {
+function findConstraintStem(stem: string, names: string[]): string | undefined {
   return names
     .find((name) => foldCase(name).startsWith(stem) && stem.length >= MIN_STEM_SHARE * name.length)
     ?.slice(0, stem.length);
@@ -25,7 +25,7 @@ function findForcibleStem(stem: string, names: string[]): string | undefined {
 
 function listTermStems({ names, targetStems }: GlossaryTerm, target: SpokenLanguage): string[][] {
   const stems = targetStems[target].flatMap(
-    (stem, index) => findForcibleStem(stem, names[target]) ?? (index === 0 ? stem : []),
+    (stem, index) => findConstraintStem(stem, names[target]) ?? (index === 0 ? stem : []),
   );
   if (target !== 'ru') return [stems];
   // Every word of a Russian term is inflected, so its stems are not adjacent.
@@ -36,7 +36,7 @@ function listTermStems({ names, targetStems }: GlossaryTerm, target: SpokenLangu
 
 /** A price is one stem, so that the search cannot separate the amount from its currency. */
 function listQuantityStems(quantity: Quantity, target: SpokenLanguage): string[][] {
-  const digits = formatNumber(quantity.value, target);
+  const digits = quantity.identifier ?? formatNumber(quantity.value, target);
   const currency = CURRENCIES.find(({ unit }) => unit === quantity.unit);
   if (currency && quantity.isDefinite)
     return [[digits + separateWord(currency.stems[target], target)]];

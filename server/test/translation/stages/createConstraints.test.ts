@@ -9,6 +9,11 @@ describe('createConstraints', () => {
     expect(constraints.requiredStems).toEqual([[' метформин'], [' 12,5 юань']]);
   });
 
+  it.each(['0991', '123456789012345678'])('requires every digit of the identifier %s', (digits) => {
+    const { requiredStems } = createConstraints(createSentence(`这是${digits}。`, 'zh'), 'kk');
+    expect(requiredStems).toEqual([[` ${digits}`]]);
+  });
+
   it('bans only the other currencies', () => {
     expect(constraints.bannedStrings).toContain('5 теңге');
     expect(constraints.bannedStrings).not.toContain('5 юань');
