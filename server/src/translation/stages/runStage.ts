@@ -18,7 +18,22 @@ function createTask(
   return { source, target, sentences, beamWidth, adapterScale, isFormal };
 }
 
-/** Returns the hypotheses for each of `texts`. */
+/** Returns the English for each of `inputs`, or null where the search reached its step limit. */
+async function createPivots(
+  stage: Stage,
+  inputs: string[],
+  source: Direction['source'],
+  access: ModelAccess,
+): Promise<(string | null)[]> {
+  const task = createTask(inputs, { source, target: 'en' }, { ...stage, beamWidth: 1 });
+  const results = await runBatches(task, access);
+  return results.map(([{ text, isFinished }]) => (isFinished ? normalizeText(text, 'en') : null));
+}
+
+/**
+ * Returns the hypotheses for each of `texts`. A text with an unfinished pivot has none, because
+ * that pivot is incomplete and can exceed the model's input limit.
+ */
 export async function runStage(
   stage: Stage,
   texts: string[],
@@ -26,18 +41,19 @@ export async function runStage(
   access: ModelAccess,
 ): Promise<Hypothesis[][]> {
   const inputs = texts.map((text) => prepareModelInput(text, source));
-  let task = createTask(inputs, { source, target }, stage);
-  if (stage.usesPivot) {
-    const pivotTask = createTask(inputs, { source, target: 'en' }, { ...stage, beamWidth: 1 });
-    const pivots = (await runBatches(pivotTask, access)).map(([{ text }]) =>
-      normalizeText(text, 'en'),
-    );
-    task = createTask(pivots, { source: 'en', target }, stage);
-  }
+  const taskTexts = stage.usesPivot ? await createPivots(stage, inputs, source, access) : inputs;
+  const inputIndices = [...inputs.keys()].filter((index) => taskTexts[index] !== null);
+  const task = createTask(
+    taskTexts.filter((text) => text !== null),
+    { source: stage.usesPivot ? 'en' : source, target },
+    stage,
+  );
   if (stage.isConstrained) {
     task.sentences.forEach((sentence, index) => {
-      sentence.constraints = createConstraints(createSentence(inputs[index], source), target);
+      const input = createSentence(inputs[inputIndices[index]], source);
+      sentence.constraints = createConstraints(input, target);
     });
   }
-  return runBatches(task, access);
+  const results = await runBatches(task, access);
+  return inputs.map((_input, index) => results[inputIndices.indexOf(index)] ?? []);
 }
