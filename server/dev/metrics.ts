@@ -10,6 +10,15 @@ export function meetsTarget({ value, min = -Infinity, max = Infinity }: Metric):
   return value >= min && value <= max;
 }
 
+export function computePercentage<Item>(items: Item[], isCounted: (item: Item) => boolean): number {
+  return (100 * items.filter(isCounted).length) / items.length;
+}
+
+/** Divides each metric by the one at the same index of `baselines`, and drops its target. */
+export function computeRatios(metrics: Metric[], baselines: Metric[]): Metric[] {
+  return metrics.map(({ name, value }, index) => ({ name, value: value / baselines[index].value }));
+}
+
 export function printMetrics(title: string, metrics: Metric[]): void {
   const nameWidth = Math.max(0, ...metrics.map(({ name }) => name.length));
   console.log(`\n${title}`);

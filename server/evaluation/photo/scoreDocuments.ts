@@ -1,4 +1,4 @@
-import type { Metric } from '../../dev/metrics';
+import { computePercentage, type Metric } from '../../dev/metrics';
 import type { BillRow, LabRow, PhotoMode, PhotoResponse } from '../../src/photo/photoSchema';
 
 export interface ExpectedLabRow extends Pick<LabRow, 'item' | 'value' | 'flag'> {
@@ -38,10 +38,6 @@ function isSameItem({ item, code = '' }: ExpectedLabRow, row: LabRow): boolean {
   return [item, code, item + code].map(normalizeName).includes(normalizeName(row.item));
 }
 
-function computePercentage(results: boolean[]): number {
-  return (100 * results.filter(Boolean).length) / results.length;
-}
-
 /** A flag is wrong unless a labelled row of that name, or else of that value, has it. */
 function hasWrongFlag(row: LabRow, expectedRows: ExpectedLabRow[]): boolean {
   const namedRows = expectedRows.filter((expected) => isSameItem(expected, row));
@@ -67,7 +63,7 @@ function scoreLabReports(outcomes: Outcome[]): Metric[] {
     { name: 'Lab rows', value: results.length },
     {
       name: 'Lab rows right in item, value and flag, %',
-      value: computePercentage(results),
+      value: computePercentage(results, Boolean),
       min: 92,
     },
     { name: 'Wrong flags', value: wrongRows.length, max: 0 },
@@ -96,9 +92,13 @@ function scoreBills(outcomes: Outcome[]): Metric[] {
   return [
     { name: 'Bills', value: bills.length },
     { name: 'Bill rows', value: results.length },
-    { name: 'Bill rows right in name and amount, %', value: computePercentage(results), min: 90 },
+    {
+      name: 'Bill rows right in name and amount, %',
+      value: computePercentage(results, Boolean),
+      min: 90,
+    },
     { name: 'Bill rows with an amount that no item has', value: extraRows.length },
-    { name: 'Totals right, %', value: computePercentage(totalResults), min: 100 },
+    { name: 'Totals right, %', value: computePercentage(totalResults, Boolean), min: 100 },
   ];
 }
 
@@ -107,6 +107,6 @@ function scorePhrases(outcomes: Outcome[]): Metric[] {
     phrases.map((phrase) => response.lines.some(({ src }) => src.includes(phrase))),
   );
   return results.length > 0
-    ? [{ name: 'Scene phrases found, %', value: computePercentage(results) }]
+    ? [{ name: 'Scene phrases found, %', value: computePercentage(results, Boolean) }]
     : [];
 }

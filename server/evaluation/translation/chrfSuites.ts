@@ -1,10 +1,10 @@
 import type { SpokenLanguage } from '@tildes/domain/languages';
-import type { Metric } from '../../dev/metrics';
+import { computePercentage, type Metric } from '../../dev/metrics';
 import { readTable } from '../../dev/readTable';
 import type { TranslatedText } from '../../src/translation/translationService';
 import type { EvaluationSuite } from '../suite';
 import { computeChrf } from './chrf';
-import { computePercentage, translateRows } from './translateRows';
+import { translateRows } from './translateRows';
 
 interface TestSet {
   path: string;

@@ -1,10 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { computePercentage } from '../../dev/metrics';
 import { readTable } from '../../dev/readTable';
 import type { TranslatedText } from '../../src/translation/translationService';
 import type { EvaluationSuite } from '../suite';
 import { judgeSentence, type AnnotatedSentence, type Failure } from './judgeSentence';
-import { computePercentage, translateRows } from './translateRows';
+import { translateRows } from './translateRows';
 
 type JudgedSentence = AnnotatedSentence & TranslatedText & { failures: Failure[] };
 

@@ -28,7 +28,3 @@ export async function translateRows<Row extends SourceRow>(
   }
   return results;
 }
-
-export function computePercentage<Item>(items: Item[], isCounted: (item: Item) => boolean): number {
-  return (100 * items.filter(isCounted).length) / items.length;
-}

@@ -22,7 +22,7 @@ export async function storeFeedback(
   return id;
 }
 
-/** PostgreSQL rejects NUL in text, and the app would retry a rejected item for ever. */
+/** PostgreSQL rejects NUL in text, and the app would retry a rejected item indefinitely. */
 function replaceNul(text: string): string {
   return text.replaceAll('\0', '\ufffd');
 }

@@ -88,8 +88,8 @@ function isSizeError(error: unknown): boolean {
 function validateBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
   const result = schema.safeParse(body);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(
+  const issueMessages = result.error.issues.map(
     ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
   );
-  throw new ServiceError('invalid_request', problems.join('; '));
+  throw new ServiceError('invalid_request', issueMessages.join('; '));
 }

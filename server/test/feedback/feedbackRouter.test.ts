@@ -47,18 +47,31 @@ it.each([
   expect((await http.post('/feedback').send(body)).status).toBe(400);
 });
 
-it('refuses only feedback during a database outage, and stores the retry afterwards', async () => {
+/** Stores the item "first", then makes the database unreachable. */
+async function startOutage() {
   const { databaseUrl, repository } = await createTestDatabase();
   const proxy = await startDatabaseProxy(databaseUrl);
   const { http } = await startTestServer({ config: { databaseUrl: proxy.databaseUrl } });
   const postItem = (id: string) => http.post('/feedback').send({ id, text: 'Thanks' });
   await postItem('first').expect(200);
-
   proxy.setAvailable(false);
-  const refusal = await postItem('second').expect(503).expect('Retry-After', /^\d+$/);
-  expect(refusal.body.error.code).toBe('database_unavailable');
-  await http.post('/translate').send(TRANSLATE_BODY).expect(200);
+  return { http, postItem, proxy, repository };
+}
 
+it('answers 503 during a database outage', async () => {
+  const { postItem } = await startOutage();
+  const response = await postItem('second').expect(503).expect('Retry-After', /^\d+$/);
+  expect(response.body.error.code).toBe('database_unavailable');
+});
+
+it('still translates during a database outage', async () => {
+  const { http } = await startOutage();
+  expect((await http.post('/translate').send(TRANSLATE_BODY)).status).toBe(200);
+});
+
+it('stores a retry after a database outage', async () => {
+  const { postItem, proxy, repository } = await startOutage();
+  await postItem('second').expect(503);
   proxy.setAvailable(true);
   await postItem('second').expect(200);
   expect(await repository.listItems(10)).toMatchObject([{ id: 'second' }, { id: 'first' }]);

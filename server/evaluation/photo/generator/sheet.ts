@@ -50,7 +50,7 @@ export class Sheet {
       );
     };
     if (!this.font.isMonospaced) return addRun(text, x, anchor);
-    // SimSun gives a decimal point a whole half-width cell, which invites the reading "3. 86".
+    // SimSun gives a decimal point a whole half-width cell, so OCR tends to read "3. 86".
     const left = x - size * measureText(text) * { start: 0, middle: 0.5, end: 1 }[anchor];
     for (const { 0: run, index } of text.matchAll(/[\p{L}/]+|\S/gu)) {
       addRun(run, left + size * measureText(text.slice(0, index)), 'start');

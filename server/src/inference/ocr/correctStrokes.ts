@@ -8,7 +8,7 @@ const STROKE_CHARACTER = /[1lIitTfJL!|个十√]/;
 /** An arrow or a table rule is at least this much taller than the digits beside it. */
 const MIN_HEIGHT_RATIO = 1.16;
 const MAX_STROKE_ASPECT_RATIO = 0.62;
-const MIN_LONE_GLYPH_CONFIDENCE = 0.9;
+const MIN_ISOLATED_GLYPH_CONFIDENCE = 0.9;
 const MIN_DASH_ASPECT_RATIO = 1.7;
 const MIN_ARROW_HEIGHT_FRACTION = 0.45;
 const MIN_RULE_HEIGHT_FRACTION = 0.95;
@@ -21,7 +21,7 @@ export function correctStrokes(glyphs: Glyph[], crop: Crop, region: Region): Gly
   if (glyphs.length > 1 && !glyphs.some(isDigit)) return glyphs;
   const blobs = measureBlobs(crop, region);
   if (blobs.length === 1 && glyphs.length <= 1)
-    return correctLoneGlyph(glyphs, blobs[0], region.height);
+    return correctIsolatedGlyph(glyphs, blobs[0], region.height);
 
   const glyphBlobs = glyphs.map((glyph) =>
     findMinimum(blobs, (blob) => Math.abs(blob.offset - glyph.offset) - blob.width / 2),
@@ -39,10 +39,10 @@ export function correctStrokes(glyphs: Glyph[], crop: Crop, region: Region): Gly
     const isRule = blob.height >= MIN_RULE_HEIGHT_FRACTION * region.height;
     const character = blob.arrow ?? (isRule ? ' ' : undefined);
     // A real 1 that touches a stamp or a rule is tall too, but keeps the pitch of its number.
-    const isApart = digitBlobs.every(
+    const isSeparated = digitBlobs.every(
       (other) => other === blob || measureGap(blob, other) >= MIN_STROKE_GAP * digitHeight,
     );
-    return character && isApart ? { ...glyph, character } : { ...glyph, isDisputed: true };
+    return character && isSeparated ? { ...glyph, character } : { ...glyph, isDisputed: true };
   });
 }
 
@@ -77,14 +77,14 @@ function findDigitsBesideUnreadInk(glyphs: Glyph[], blobs: Blob[], digitHeight: 
   return digitBlobs.filter(isNearDigit).length > digits.length ? digits : [];
 }
 
-function correctLoneGlyph(glyphs: Glyph[], blob: Blob, lineHeight: number): Glyph[] {
+function correctIsolatedGlyph(glyphs: Glyph[], blob: Blob, lineHeight: number): Glyph[] {
   const shapeGlyph = { offset: blob.offset, confidence: 1, isDisputed: false };
   if (blob.width >= MIN_DASH_ASPECT_RATIO * blob.height) return [{ ...shapeGlyph, character: '-' }];
   if (!isStroke(blob) || !blob.arrow || blob.height < MIN_ARROW_HEIGHT_FRACTION * lineHeight)
     return glyphs;
   if (glyphs.length === 0) return [{ ...shapeGlyph, character: '|', possibleArrow: blob.arrow }];
   return glyphs.map((glyph) =>
-    STROKE_CHARACTER.test(glyph.character) || glyph.confidence < MIN_LONE_GLYPH_CONFIDENCE
+    STROKE_CHARACTER.test(glyph.character) || glyph.confidence < MIN_ISOLATED_GLYPH_CONFIDENCE
       ? { ...glyph, possibleArrow: blob.arrow }
       : glyph,
   );

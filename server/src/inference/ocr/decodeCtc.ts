@@ -1,4 +1,4 @@
-const LOOK_ALIKE_LETTERS: Record<string, string[]> = { 0: [...'Oo'], 1: [...'lILi'] };
+const CONFUSABLE_LETTERS: Record<string, string[]> = { 0: [...'Oo'], 1: [...'lILi'] };
 
 export interface DecodedCharacter {
   character: string;
@@ -32,9 +32,9 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Deco
   return characters;
 }
 
-/** Doubt between a digit and a letter of the same shape is no doubt about the number. */
+/** For a digit at `index`, adds the scores of its confusable letters, which parse as that digit. */
 function getConfidence(scores: Float32Array, index: number, alphabet: string[]): number {
-  const letters = LOOK_ALIKE_LETTERS[alphabet[index]] ?? [];
+  const letters = CONFUSABLE_LETTERS[alphabet[index]] ?? [];
   return letters.reduce((sum, letter) => sum + scores[alphabet.indexOf(letter)], scores[index]);
 }
 

@@ -2,7 +2,7 @@ import type { Point } from './region';
 
 const MIN_PIXEL_COUNT = 5;
 
-/** Returns the 4-connected components of a row-major mask, without specks, and clears the mask. */
+/** Returns the 4-connected components of a row-major mask, without noise, and clears the mask. */
 export function findComponents(
   mask: Uint8Array,
   maskWidth: number,

@@ -1,6 +1,6 @@
 import { measureLevels } from './crop';
 import type { Bitmap } from './decodeImage';
-import { findLoneMarks } from './findLoneMarks';
+import { findIsolatedMarks } from './findIsolatedMarks';
 import { fitRegionToInk } from './fitRegionToInk';
 import type { InkLayers } from './inkLayers';
 import { enclosePoints, getCorners, getRegionOffset, type Point, type Region } from './region';
@@ -46,7 +46,7 @@ export async function findTableCells(
     ...darkCells,
     ...createCells(redRegions, [allInk]).flatMap((cell) => subtractCells(cell, darkCells)),
   ];
-  const marks = findLoneMarks(
+  const marks = findIsolatedMarks(
     allInk,
     cells.map(({ region }) => region),
   );

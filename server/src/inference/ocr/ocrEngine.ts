@@ -5,7 +5,7 @@ import { separateInkLayers } from './inkLayers';
 import type { OcrEngine, OcrPage, TextBox } from './ocrPage';
 import { findPageAngle, readSceneRegions } from './orientation';
 import { readTableCells } from './readTableCells';
-import { enclosePoints, getCorners, getImageRegion, turnRegion, type Region } from './region';
+import { enclosePoints, getCorners, getImageRegion, rotateRegion, type Region } from './region';
 import { computeMean } from './statistics';
 import { loadTextDetector, type TextDetector } from './textDetector';
 import { loadTextRecognizer, type TextRecognizer } from './textRecognizer';
@@ -54,7 +54,7 @@ async function detectUprightText(
   const angle = await findPageAngle(image, regions, recognizeLines);
   if (Math.abs(Math.sin(angle)) <= MAX_DETECTION_TILT) {
     const quarterTurnCount = Math.cos(angle) > 0 ? 0 : 2;
-    return { regions: regions.map((region) => turnRegion(region, quarterTurnCount)), angle };
+    return { regions: regions.map((region) => rotateRegion(region, quarterTurnCount)), angle };
   }
   const frame = enclosePoints(getCorners(imageFrame), angle);
   return { regions: await detectText(image, frame), angle };

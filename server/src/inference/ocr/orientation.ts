@@ -1,11 +1,11 @@
 import type { Bitmap } from './decodeImage';
 import type { Glyph, TextBox } from './ocrPage';
-import { turnRegion, type Region } from './region';
+import { rotateRegion, type Region } from './region';
 import { computeMedian, computeSum, findMinimum } from './statistics';
 import type { TextRecognizer } from './textRecognizer';
 
 const SAMPLE_LINE_COUNT = 12;
-const DECISIVE_ADVANTAGE = 8;
+const DECISION_MARGIN = 8;
 const MAX_SAMPLE_ASPECT_RATIO = 5;
 const MIN_VERTICAL_ASPECT_RATIO = 1.5;
 /** A glyph below this confidence counts against its reading. */
@@ -16,7 +16,7 @@ export function scoreReading(glyphs: Glyph[]): number {
   return computeSum(visibleGlyphs.map(({ confidence }) => confidence - NEUTRAL_CONFIDENCE));
 }
 
-/** Never negative, so a faint line still beats the empty reading of its upside-down crop. */
+/** Never negative, so a faint line outscores the empty reading of its upside-down crop. */
 function countLegibleGlyphs(glyphs: Glyph[]): number {
   return computeSum(
     glyphs.map(({ character, confidence }) => (character === ' ' ? 0 : confidence ** 3)),
@@ -29,25 +29,25 @@ export async function findPageAngle(
   regions: Region[],
   recognizeLines: TextRecognizer,
 ): Promise<number> {
-  const isSideways = computeSum(regions.map(({ width, height }) => height - width)) > 0;
+  const hasVerticalLines = computeSum(regions.map(({ width, height }) => height - width)) > 0;
   const lines = regions
-    .map((region) => turnRegion(region, isSideways ? 1 : 0))
+    .map((region) => rotateRegion(region, hasVerticalLines ? 1 : 0))
     .filter(({ width, height }) => width >= MIN_VERTICAL_ASPECT_RATIO * height)
     .sort((left, right) => right.width - left.width);
-  let forwardAdvantage = 0;
+  let forwardMargin = 0;
   for (const line of lines.slice(0, SAMPLE_LINE_COUNT)) {
     const sample = { ...line, width: Math.min(line.width, MAX_SAMPLE_ASPECT_RATIO * line.height) };
     const [forward, backward] = await recognizeLines(
-      [sample, turnRegion(sample, 2)].map((region) => ({ image, region })),
+      [sample, rotateRegion(sample, 2)].map((region) => ({ image, region })),
     );
-    forwardAdvantage += countLegibleGlyphs(forward.glyphs) - countLegibleGlyphs(backward.glyphs);
-    if (Math.abs(forwardAdvantage) >= DECISIVE_ADVANTAGE) break;
+    forwardMargin += countLegibleGlyphs(forward.glyphs) - countLegibleGlyphs(backward.glyphs);
+    if (Math.abs(forwardMargin) >= DECISION_MARGIN) break;
   }
   const axisAngle = computeMedian(
     lines.map(({ angle }) => angle),
     lines.map(({ width }) => width),
   );
-  return forwardAdvantage >= 0 ? axisAngle : axisAngle + Math.PI;
+  return forwardMargin >= 0 ? axisAngle : axisAngle + Math.PI;
 }
 
 /** Reads the lines of a scene, where signs may run across the dominant direction. */
@@ -62,7 +62,7 @@ export async function readSceneRegions(
       return (isVertical ? [1, 3] : [0]).map((turnCount) => ({
         image,
         source,
-        region: turnRegion(source, turnCount),
+        region: rotateRegion(source, turnCount),
       }));
     }),
   );

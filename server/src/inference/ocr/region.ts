@@ -21,8 +21,8 @@ export function getRegionPoint(region: Region, offsetX: number, offsetY: number)
   return { x: region.x + x, y: region.y + y };
 }
 
-/** Returns the same rectangle with its reading direction turned clockwise. */
-export function turnRegion(region: Region, quarterTurnCount: number): Region {
+/** Returns the same rectangle with its reading direction rotated clockwise. */
+export function rotateRegion(region: Region, quarterTurnCount: number): Region {
   const { x, y, width, height } = region;
   const angle = region.angle + (quarterTurnCount * Math.PI) / 2;
   return quarterTurnCount % 2 === 0

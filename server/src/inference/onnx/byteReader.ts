@@ -25,6 +25,10 @@ export class ByteReader {
     return this.buffer.readUInt32LE(this.advanceOffset(4));
   }
 
+  readUint64(): number {
+    return Number(this.buffer.readBigUInt64LE(this.advanceOffset(8)));
+  }
+
   readInt32(): number {
     return this.buffer.readInt32LE(this.advanceOffset(4));
   }

@@ -7,6 +7,7 @@ import {
   ValueInfoProtoSchema,
 } from 'onnx-buf';
 import type { AttributeProto, TensorProto, ValueInfoProto } from 'onnx-buf';
+import { countElements } from './tensorLayout';
 
 export const ELEMENT_TYPES = {
   float32: DataType.FLOAT,
@@ -34,7 +35,7 @@ export function createInitializer(
   data: TensorData,
   shape: readonly number[],
 ): TensorProto {
-  if (data.length !== shape.reduce((product, size) => product * size, 1)) {
+  if (data.length !== countElements(shape)) {
     throw new RangeError(`Constant has ${data.length} elements but shape [${shape.join(', ')}]`);
   }
   return create(TensorProtoSchema, {

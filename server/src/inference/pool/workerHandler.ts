@@ -1,11 +1,12 @@
 import { ServiceError, type ErrorCode } from '../../serviceError';
+import type { WeightFormat } from '../onnx/weightFormat';
 
 export interface WorkerOptions {
   /** The engine's own subdirectory of MODEL_DIRECTORY. */
   modelDirectory: string;
   cacheDirectory: string;
   threadCount: number;
-  weightFormat: 'quantized' | 'float';
+  weightFormat: WeightFormat;
   /** The low-rank adapter of the translation model, or null for the base model. */
   adapterPath: string | null;
 }
@@ -24,9 +25,9 @@ export type WorkerResponse<Result> = { result: Result } | { failure: WorkerFailu
 
 type TaskRunner<Task, Result> = (task: Task) => Result | Promise<Result>;
 
-/** Creates a worker file's default export. `load` runs once in each child process. */
+/** Creates a worker file's default export. `loadTaskRunner` runs once in each child process. */
 export function createWorkerHandler<Task, Result>(
-  load: (options: WorkerOptions) => Promise<TaskRunner<Task, Result>>,
+  loadTaskRunner: (options: WorkerOptions) => Promise<TaskRunner<Task, Result>>,
 ): (request: WorkerRequest<Task>) => Promise<WorkerResponse<Result | null>> {
   // Terminals and systemd signal the whole process group. Workers must outlive the parent's drain.
   process.on('SIGINT', () => {}).on('SIGTERM', () => {});
@@ -35,7 +36,7 @@ export function createWorkerHandler<Task, Result>(
   return async (request) => {
     try {
       if ('task' in request) return { result: await runTask(request.task) };
-      runTask = await load(request.options);
+      runTask = await loadTaskRunner(request.options);
       return { result: null };
     } catch (error) {
       return { failure: serializeFailure(error) };

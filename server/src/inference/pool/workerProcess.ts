@@ -33,14 +33,14 @@ export class WorkerProcess<Task, Result> {
   }
 
   async load(options: WorkerOptions): Promise<void> {
-    await this.send({ options });
+    await this.sendRequest({ options });
   }
 
   /** Kills the process if the task is still running after `timeoutMs`. */
   async run(task: Task, timeoutMs: number): Promise<Result> {
     const timer = setTimeout(() => this.handleExit(), timeoutMs);
     try {
-      return await this.send({ task });
+      return await this.sendRequest({ task });
     } finally {
       clearTimeout(timer);
     }
@@ -54,7 +54,7 @@ export class WorkerProcess<Task, Result> {
     return this.termination;
   }
 
-  private async send(request: WorkerRequest<Task>): Promise<Result> {
+  private async sendRequest(request: WorkerRequest<Task>): Promise<Result> {
     const response: WorkerResponse<Result> = await this.tinypool.run(request).catch((error) => {
       this.handleExit();
       throw new Error('The worker process exited.', { cause: error });

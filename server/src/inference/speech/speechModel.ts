@@ -4,11 +4,11 @@ import type { InferenceSession } from 'onnxruntime-node';
 import { openGraphCache } from '../onnx/graphCache';
 import type { GraphCache } from '../onnx/graphCache';
 import { createSession } from '../onnx/session';
+import type { WeightFormat } from '../onnx/weightFormat';
 import { buildDecoder } from './networks/decoder';
 import { buildEncoder } from './networks/encoder';
 import { buildJoiner } from './networks/joiner';
 import { NETWORK_CODE_DIRECTORY, NetworkBuilder } from './networks/networkBuilder';
-import type { WeightFormat } from './networks/networkBuilder';
 import { readWeightFile, requireEntry } from './networks/weightFile';
 
 export interface SpeechEngineOptions {

@@ -1,7 +1,7 @@
 import { findMinimum } from '../../inference/ocr/statistics';
 import { computeGap } from '../layout/textSpan';
 import { findExactName } from '../names/translateName';
-import { isCategory, isStrayCharacter, type BillToken } from './billTokens';
+import { isCategory, isNoiseCharacter, type BillToken } from './billTokens';
 
 // Lengths are in line heights.
 const MAX_ROW_PITCH = 3;
@@ -28,10 +28,10 @@ export function findBillEntries(rows: BillToken[][]): BillEntry[] {
       : words.map((name) => ({ name, numbers: [] })),
   );
   const blankFields = entries.filter(({ numbers }) => numbers.length === 0);
-  const strayAmounts = groups
+  const unassignedAmounts = groups
     .flatMap(({ words, numbers }) => (words.length === 0 ? numbers : []))
     .filter(({ text }) => text.includes('.'));
-  for (const amount of strayAmounts) {
+  for (const amount of unassignedAmounts) {
     findMinimum(blankFields, ({ name }) => getFieldDistance(name, amount))?.numbers.push(amount);
   }
   return entries.filter(({ numbers }) => numbers.length > 0);
@@ -40,7 +40,7 @@ export function findBillEntries(rows: BillToken[][]): BillEntry[] {
 /** Splits a row after each run of numbers, so any count of name and amount groups is handled. */
 function splitGroups(row: BillToken[]): TokenGroup[] {
   const groups: TokenGroup[] = [];
-  for (const token of row.filter((candidate) => !isStrayCharacter(candidate))) {
+  for (const token of row.filter((candidate) => !isNoiseCharacter(candidate))) {
     const isNumber = token.kind === 'number';
     const lastGroup = groups.at(-1);
     if (!lastGroup || (!isNumber && lastGroup.numbers.length > 0))
@@ -52,10 +52,10 @@ function splitGroups(row: BillToken[]): TokenGroup[] {
 
 /** On a preprinted form an amount stands under its name, or beside it but off its line. */
 function getFieldDistance(name: BillToken, amount: BillToken): number {
-  const [gap, drop] = [computeGap(name, amount), amount.y - name.y];
-  const isBeside = amount.left > name.left && Math.abs(drop) < MAX_MISREGISTRATION;
-  const isUnder = gap < 0 && drop > 0 && drop < MAX_ROW_PITCH && name.kind !== 'label';
-  return isBeside || isUnder ? Math.abs(drop) + GAP_COST * Math.max(0, gap) : Infinity;
+  const [gap, offsetY] = [computeGap(name, amount), amount.y - name.y];
+  const isBeside = amount.left > name.left && Math.abs(offsetY) < MAX_MISREGISTRATION;
+  const isUnder = gap < 0 && offsetY > 0 && offsetY < MAX_ROW_PITCH && name.kind !== 'label';
+  return isBeside || isUnder ? Math.abs(offsetY) + GAP_COST * Math.max(0, gap) : Infinity;
 }
 
 /** The other words are blank fields of the form, or columns such as category and manufacturer. */
@@ -93,7 +93,7 @@ export function selectItemEntries(entries: BillEntry[], tokens: BillToken[]): Bi
     if (
       !footer ||
       entry.name.y < footer.y - footer.height / 2 ||
-      continuesBeside(footer, entry, items)
+      continuesSidePanel(footer, entry, items)
     )
       items.push(entry);
   }
@@ -111,7 +111,7 @@ export function selectItemEntries(entries: BillEntry[], tokens: BillToken[]): Bi
 }
 
 /** On some forms the list of details runs on in a panel to the right of the total. */
-function continuesBeside(footer: BillToken, { name }: BillEntry, items: BillEntry[]): boolean {
+function continuesSidePanel(footer: BillToken, { name }: BillEntry, items: BillEntry[]): boolean {
   return (
     name.left > footer.right &&
     items.some(

@@ -79,8 +79,8 @@ function classifyWord(word: string): BillTokenKind {
   return FORM_PATTERN.test(text) ? 'label' : 'name';
 }
 
-/** True for a stray character of a stamp or of the vertical text in the margin. */
-export function isStrayCharacter({ kind, text }: BillToken): boolean {
+/** True for an isolated character of a stamp or of the vertical text in the margin. */
+export function isNoiseCharacter({ kind, text }: BillToken): boolean {
   return kind === 'name' && text.length === 1 && !ELEMENT_NAMES.includes(text);
 }
 

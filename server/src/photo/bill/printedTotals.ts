@@ -10,7 +10,7 @@ interface TotalReading {
   isDisputed: boolean;
 }
 
-/** Lists the readings in order of trust: capital numerals, then digits from the bottom up. */
+/** Lists the readings by reliability: capital numerals, then digits from the bottom up. */
 export function listTotalReadings(entries: BillEntry[], tokens: BillToken[]): TotalReading[] {
   const capitalReadings = tokens.flatMap((token) => {
     const fen = token.kind === 'capitalAmount' ? parseCapitalAmount(token.text) : null;

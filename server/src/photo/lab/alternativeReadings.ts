@@ -4,7 +4,7 @@ import { selectTokens } from './labTokens';
 import type { RangedRecord } from './selectRange';
 
 /** Few real upper limits exceed the lower one by this factor. */
-const SUSPICIOUS_LIMIT_RATIO = 50;
+const MAX_PLAUSIBLE_LIMIT_RATIO = 50;
 const MIN_PLAUSIBLE_FRACTION_OF_LIMIT = 0.25;
 
 /** Lists what the row could say, given the misreadings that both passes tend to share. */
@@ -38,7 +38,7 @@ function listAlternativeValues({
 
 function listAlternativeRanges({ reading: { range }, tokens }: RangedRecord): string[] {
   const { min = null, max = null } = parseReferenceRange(range) ?? {};
-  const isTooWide = min && max && max > SUSPICIOUS_LIMIT_RATIO * Math.abs(min);
+  const isTooWide = min && max && max > MAX_PLAUSIBLE_LIMIT_RATIO * Math.abs(min);
   const ranges = [];
   // A printer that pads the lower limit with zeros gives the upper one decimals too.
   if (isTooWide || /\.\d*0[-~]/.test(range)) {

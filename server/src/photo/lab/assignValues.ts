@@ -17,8 +17,10 @@ export interface LabRecord extends LabEntry {
 /** Chooses each entry's value: first by the order of its tokens, then by the columns that this gives. */
 export function assignValues(entries: LabEntry[], labels: LabToken[]): LabRecord[] {
   const headings = labels.filter(({ text }) => RESULT_HEADING.test(text));
-  const guesses = entries.map((entry) => guessValue(listCandidates(entry)));
-  const otherData = entries.flatMap(listCandidates).filter((token) => !guesses.includes(token));
+  const initialValues = entries.map((entry) => selectValueByOrder(listCandidates(entry)));
+  const otherData = entries
+    .flatMap(listCandidates)
+    .filter((token) => !initialValues.includes(token));
   return entries.map((entry, index) => {
     const countAligned = (token: LabToken, others: (LabToken | undefined)[]): number =>
       others.filter(
@@ -27,11 +29,11 @@ export function assignValues(entries: LabEntry[], labels: LabToken[]): LabRecord
       ).length;
     const getSupport = (token: LabToken): number => {
       const headingWeight = token.kind === 'number' ? entries.length : 1;
-      const objectionCount = token.kind === 'number' ? 0 : countAligned(token, otherData);
+      const conflictCount = token.kind === 'number' ? 0 : countAligned(token, otherData);
       return (
-        countAligned(token, guesses) +
+        countAligned(token, initialValues) +
         headingWeight * countAligned(token, headings) -
-        objectionCount
+        conflictCount
       );
     };
     const alignedValue = findMinimum(
@@ -39,10 +41,11 @@ export function assignValues(entries: LabEntry[], labels: LabToken[]): LabRecord
       (token) => -getSupport(token),
     );
     const isShortTable = entries.length < MIN_TABLE_ROW_COUNT;
-    const guess = isShortTable || guesses[index]?.kind === 'number' ? guesses[index] : undefined;
+    const fallbackValue =
+      isShortTable || initialValues[index]?.kind === 'number' ? initialValues[index] : undefined;
     return {
       ...entry,
-      value: alignedValue ?? guess,
+      value: alignedValue ?? fallbackValue,
       isInValueColumn: alignedValue !== undefined || isShortTable,
     };
   });
@@ -57,7 +60,7 @@ function listCandidates({ tokens }: LabEntry): LabToken[] {
   return selectTokens(plainData, 'number').length > 0 ? plainData : data;
 }
 
-function guessValue(candidates: LabToken[]): LabToken | undefined {
+function selectValueByOrder(candidates: LabToken[]): LabToken | undefined {
   const [first, second] = candidates;
   if (first?.kind !== 'range') return first;
   // A range is the value when a reference follows it, and the reference when a number does.

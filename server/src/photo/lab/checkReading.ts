@@ -27,7 +27,7 @@ export function findUncertainRecords(records: RangedRecord[]): RangedRecord[] {
     (record) =>
       conflictingRecords.includes(record) ||
       hasDisputedNumber(record) ||
-      hasDoubtfulElement(record) ||
+      hasUncertainElement(record) ||
       isIllegible(record) ||
       isAmbiguous(record),
   );
@@ -38,7 +38,7 @@ function hasDisputedNumber({ value, range }: RangedRecord): boolean {
 }
 
 /** 钾, 钠 and 锌 look alike, and a one-character name has no context to correct it. */
-function hasDoubtfulElement({ name, tokens }: RangedRecord): boolean {
+function hasUncertainElement({ name, tokens }: RangedRecord): boolean {
   if (name.span.length > 1) return false;
   const codeNames = selectTokens(tokens, 'code').flatMap(
     ({ text }) => findTermByCode(text)?.zh ?? [],

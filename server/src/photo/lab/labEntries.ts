@@ -23,7 +23,7 @@ export function selectData(tokens: LabToken[]): LabToken[] {
 /** Splits rows at each name, so panels side by side need no column boundary. */
 export function splitEntries(rows: LabToken[][]): LabEntry[] {
   const entries: LabEntry[] = [];
-  const strayTokens: LabToken[] = [];
+  const unassignedTokens: LabToken[] = [];
   for (const row of rows) {
     let entry: LabEntry | undefined;
     row.forEach((token, index) => {
@@ -32,7 +32,7 @@ export function splitEntries(rows: LabToken[][]): LabEntry[] {
         entry = { name: token, tokens: leadingCodes, continuation: [] };
         entries.push(entry);
       } else if (!isRowNumber(row, index, entry) && !isLeadingCode(row, index)) {
-        (entry?.tokens ?? strayTokens).push(token);
+        (entry?.tokens ?? unassignedTokens).push(token);
       }
     });
   }
@@ -40,8 +40,8 @@ export function splitEntries(rows: LabToken[][]): LabEntry[] {
   const items = entries.filter(
     ({ name, tokens }) => name.kind !== 'label' && selectData(tokens).length > 0,
   );
-  strayTokens.push(...detachOtherPanels(items));
-  return attachContinuations(items, strayTokens);
+  unassignedTokens.push(...detachOtherPanels(items));
+  return attachContinuations(items, unassignedTokens);
 }
 
 function startsEntry(row: LabToken[], index: number, entry: LabEntry | undefined): boolean {
@@ -113,7 +113,7 @@ function detachOtherPanels(entries: LabEntry[]): LabToken[] {
 }
 
 /** Gives each reference line that has no test of its own to the nearest entry in its column. */
-function attachContinuations(entries: LabEntry[], strayTokens: LabToken[]): LabEntry[] {
+function attachContinuations(entries: LabEntry[], unassignedTokens: LabToken[]): LabEntry[] {
   const getReferences = ({ tokens, continuation }: LabEntry): LabToken[] =>
     selectTokens([...tokens, ...continuation], 'range', 'population');
   // An unknown population, such as 糖尿病患者, looks like a name that stands in the range column.
@@ -124,14 +124,14 @@ function attachContinuations(entries: LabEntry[], strayTokens: LabToken[]): LabE
       ranges.some((range) => computeGap(range, name) < 0 && getDistance(range, name) < Infinity),
   );
   const items = entries.filter((entry) => !labelledLines.includes(entry));
-  // A range beside a stray value belongs to a test whose name was not read.
+  // A range beside an unassigned value belongs to a test whose name was not read.
   const hasOwnValue = (token: LabToken): boolean =>
-    selectTokens(strayTokens, 'number').some(
+    selectTokens(unassignedTokens, 'number').some(
       (value) =>
         Math.abs(value.y - token.y) < token.height / 2 && token.left - value.right > token.height,
     );
   const references = [
-    ...selectTokens(strayTokens, 'range', 'population').filter((token) => !hasOwnValue(token)),
+    ...selectTokens(unassignedTokens, 'range', 'population').filter((token) => !hasOwnValue(token)),
     ...labelledLines.flatMap((line): LabToken[] => [
       { ...line.name, kind: 'population' },
       ...getReferences(line),

@@ -45,7 +45,7 @@ export function parseLabReport(rows: TextSpan[]): ParsedLabRow[] {
 
 /** Keeps the records that are tests on their own evidence, and their neighbours in the table. */
 function selectTests(records: RangedRecord[]): RangedRecord[] {
-  const tests = new Set(records.filter(isEvidentTest));
+  const tests = new Set(records.filter(hasTestEvidence));
   // A Set iterator also visits the elements that are added during iteration.
   for (const { name } of tests) {
     for (const record of records) {
@@ -58,7 +58,7 @@ function selectTests(records: RangedRecord[]): RangedRecord[] {
   return records.filter((record) => tests.has(record));
 }
 
-function isEvidentTest({ name, value, range, tokens, isInValueColumn }: RangedRecord): boolean {
+function hasTestEvidence({ name, value, range, tokens, isInValueColumn }: RangedRecord): boolean {
   const isKnownName =
     name.kind === 'code' ? isKnownCode(name.text) : translateName(name.span).kk !== null;
   const evidence = [

@@ -5,7 +5,7 @@ import { selectTokens, type LabToken } from './labTokens';
 
 const ADULT_AGE = 18;
 /** Line heights. */
-const MAX_LOST_DASH_WIDTH = 1.2;
+const MAX_MISSING_DASH_WIDTH = 1.2;
 
 interface Patient {
   sex: string | undefined;
@@ -44,7 +44,7 @@ export function selectRange(record: LabRecord, patient: Patient): PrintedRange {
   }
   const word = selectTokens(otherTokens, 'qualitative').at(-1);
   return (
-    restoreLostDash(selectTokens(otherTokens, 'number')) ?? {
+    restoreMissingDash(selectTokens(otherTokens, 'number')) ?? {
       text: word?.text ?? '',
       tokens: word ? [word] : [],
     }
@@ -68,10 +68,11 @@ function findOwnRanges(tokens: LabToken[], { sex, isAdult }: Patient): LabToken[
 }
 
 /** The recognizer drops a faint separator: 42.0~49.0 becomes "42.049.0" or "42.0 49.0". */
-function restoreLostDash(numbers: LabToken[]): PrintedRange | undefined {
+function restoreMissingDash(numbers: LabToken[]): PrintedRange | undefined {
   for (const [index, token] of numbers.entries()) {
     const next = numbers[index + 1];
-    const tokens = next && computeGap(token, next) < MAX_LOST_DASH_WIDTH ? [token, next] : [token];
+    const tokens =
+      next && computeGap(token, next) < MAX_MISSING_DASH_WIDTH ? [token, next] : [token];
     const digits = tokens.map(({ text }) => text).join('');
     const decimals = /^\d+\.\d+\.(\d+)$/.exec(digits)?.[1];
     if (!decimals || !token.text.includes('.')) continue;

@@ -1,4 +1,10 @@
-import { computeGap, getExtent, type Extent, type PlacedGlyph, type TextSpan } from './textSpan';
+import {
+  computeGap,
+  getExtent,
+  type Extent,
+  type PositionedGlyph,
+  type TextSpan,
+} from './textSpan';
 
 // Lengths are in line heights.
 const MAX_ROW_OFFSET = 0.55;
@@ -54,7 +60,7 @@ function canMergeRows(firstRow: Cell[], secondRow: Cell[]): boolean {
 
 /** Overlapping boxes both read the characters that they share, so the second copy is dropped. */
 function joinCells(cells: Cell[]): TextSpan {
-  const getCenter = ({ left, right }: PlacedGlyph): number => (left + right) / 2;
+  const getCenter = ({ left, right }: PositionedGlyph): number => (left + right) / 2;
   const [first, ...rest] = cells.toSorted((left, right) => left.left - right.left);
   return rest.reduce((row, { span }) => {
     const last = row[row.length - 1];

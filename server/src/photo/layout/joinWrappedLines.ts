@@ -40,7 +40,7 @@ function chainSpans(
   for (const span of spans) {
     const chain = chains.find((parts) => {
       const previous = parts[parts.length - 1];
-      return isNearInSameSize(previous, span) && isContinuation(previous, span);
+      return isAdjacentWithSimilarHeight(previous, span) && isContinuation(previous, span);
     });
     if (chain) chain.push([{ ...span[0], character: ' ' }], span);
     else chains.push([span]);
@@ -48,7 +48,7 @@ function chainSpans(
   return chains.map((parts) => parts.flat());
 }
 
-function isNearInSameSize([first]: TextSpan, [second]: TextSpan): boolean {
+function isAdjacentWithSimilarHeight([first]: TextSpan, [second]: TextSpan): boolean {
   const heightRatio = Math.max(first.height / second.height, second.height / first.height);
   return (
     heightRatio < MAX_HEIGHT_RATIO && Math.abs(second.y - first.y) < MAX_LINE_PITCH * first.height

@@ -11,13 +11,13 @@ export interface Extent {
   height: number;
 }
 
-export interface PlacedGlyph extends Omit<Glyph, 'offset'>, Extent {
+export interface PositionedGlyph extends Omit<Glyph, 'offset'>, Extent {
   /** Fractions of the uploaded image. */
   corners: Point[];
 }
 
 /** Glyphs in reading order. In a row, a tab glyph separates the cells. */
-export type TextSpan = PlacedGlyph[];
+export type TextSpan = PositionedGlyph[];
 
 export function getText(span: TextSpan): string {
   return span.map(({ character }) => character).join('');
@@ -61,11 +61,12 @@ export function getPhotoBox(span: TextSpan): PhotoBox {
     span.flatMap(({ corners }) => corners),
     0,
   );
-  const roundDown = (fraction: number): number => Math.max(0, Math.floor(fraction * 1e4) / 1e4);
+  const truncateFraction = (fraction: number): number =>
+    Math.max(0, Math.floor(fraction * 1e4) / 1e4);
   return {
-    x: roundDown(x - width / 2),
-    y: roundDown(y - height / 2),
-    width: roundDown(width),
-    height: roundDown(height),
+    x: truncateFraction(x - width / 2),
+    y: truncateFraction(y - height / 2),
+    width: truncateFraction(width),
+    height: truncateFraction(height),
   };
 }

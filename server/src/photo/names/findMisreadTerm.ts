@@ -1,19 +1,21 @@
 import { createKey, findTermByCode, TERMS, type Term } from './glossaryIndex';
 import { isDistinguishing, isKnownMisreading, isOftenOmitted } from './similarCharacters';
 
-const MIN_GUESSED_LENGTH = 3;
+const MIN_SUBSTITUTION_LENGTH = 3;
 const MIN_TRUNCATED_LENGTH = 7;
 
 /**
  * Finds the one term that `name` is a misreading of. A differing character must be a known
- * look-alike, or one of `doubtfulCharacters`, so a legible unknown name never becomes a known one.
+ * look-alike, or one of `uncertainCharacters`, so a legible unknown name never becomes a known one.
  */
-export function findMisreadTerm(name: string, doubtfulCharacters: string): Term | undefined {
+export function findMisreadTerm(name: string, uncertainCharacters: string): Term | undefined {
   const key = createKey(name);
   const terms = TERMS.filter(
     (term) => listUnexplainedIndexes(term.key, key)?.length === 0 || isOmission(term.key, key),
   );
-  return terms.length > 0 ? getUniqueTerm(terms) : guessTerm(key, createKey(doubtfulCharacters));
+  return terms.length > 0
+    ? getUniqueTerm(terms)
+    : findSubstitutedTerm(key, createKey(uncertainCharacters));
 }
 
 /** Finds the one lab test whose name a printer has cut off at the column's edge. */
@@ -44,16 +46,16 @@ function getUniqueTerm(terms: Term[]): Term | undefined {
   return terms.every(({ kk }) => kk === terms[0].kk) ? terms[0] : undefined;
 }
 
-/** Replaces one doubtful character, unless several terms differ from the key in one character. */
-function guessTerm(key: string, doubtfulCharacters: string): Term | undefined {
-  if (key.length < MIN_GUESSED_LENGTH) return undefined;
+/** Replaces one uncertain character, unless several terms differ from the key in one character. */
+function findSubstitutedTerm(key: string, uncertainCharacters: string): Term | undefined {
+  if (key.length < MIN_SUBSTITUTION_LENGTH) return undefined;
   const term = getUniqueTerm(
     TERMS.filter((candidate) => listUnexplainedIndexes(candidate.key, key)?.length === 1),
   );
   if (!term) return undefined;
   const [index] = listUnexplainedIndexes(term.key, key) ?? [];
   const isSafe =
-    doubtfulCharacters.includes(key[index]) &&
+    uncertainCharacters.includes(key[index]) &&
     ![key[index], term.key[index]].some(isDistinguishing);
   return isSafe ? term : undefined;
 }

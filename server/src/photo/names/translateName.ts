@@ -32,12 +32,12 @@ export function translateName(span: TextSpan): Phrase {
     .replace(/(?<![A-Za-z])[YyVv] ?(?=-?谷氨|-GT)/, 'γ')
     .replace(/^C[I1]$/, 'Cl');
   if (!hasChinese(text)) return { text, kk: findTermByCode(text)?.kk ?? text };
-  const doubtfulCharacters = getText(
+  const uncertainCharacters = getText(
     span.filter(({ confidence }) => confidence < MIN_CERTAIN_CONFIDENCE),
   );
   return (
     findExactName(text) ??
-    matchName(text, (core) => findInexactPhrase(core, doubtfulCharacters)) ?? { text, kk: null }
+    matchName(text, (core) => findInexactPhrase(core, uncertainCharacters)) ?? { text, kk: null }
   );
 }
 
@@ -48,10 +48,10 @@ export function findExactName(text: string): Phrase | undefined {
   });
 }
 
-function findInexactPhrase(text: string, doubtfulCharacters: string): Phrase | undefined {
+function findInexactPhrase(text: string, uncertainCharacters: string): Phrase | undefined {
   const truncatedTerm = findTruncatedTerm(text);
   if (truncatedTerm) return { text, kk: truncatedTerm.kk };
-  const term = findMisreadTerm(text, doubtfulCharacters);
+  const term = findMisreadTerm(text, uncertainCharacters);
   return term && { text: term.zh, kk: term.kk };
 }
 

@@ -19,7 +19,7 @@ export type Fault =
   | 'repetition'
   | 'address';
 
-function listIf(hasFault: boolean, fault: Fault): Fault[] {
+function listFaultIf(hasFault: boolean, fault: Fault): Fault[] {
   return hasFault ? [fault] : [];
 }
 
@@ -27,9 +27,9 @@ function listIf(hasFault: boolean, fault: Fault): Fault[] {
 function findOmissions(sentence: Sentence, other: Sentence): Fault[] {
   return [
     ...findMissingQuantities(sentence, other).map((): Fault => 'quantity'),
-    ...listIf(hasMissingCurrency(sentence, other), 'currency'),
-    ...listIf(hasMissingNegation(sentence, other), 'negation'),
-    ...listIf(hasContradiction(sentence, other), 'opposite'),
+    ...listFaultIf(hasMissingCurrency(sentence, other), 'currency'),
+    ...listFaultIf(hasMissingNegation(sentence, other), 'negation'),
+    ...listFaultIf(hasContradiction(sentence, other), 'opposite'),
     ...findMissingTerms(sentence, other).map(({ category }) =>
       category === 'drug' ? 'drug' : 'term',
     ),
@@ -42,11 +42,11 @@ export function findFaults(source: Sentence, translation: Sentence): Fault[] {
     ...findOmissions(source, translation),
     // A translation may well use a glossary term for something that its source paraphrases.
     ...findOmissions(translation, source).filter((fault) => fault !== 'term'),
-    ...listIf(isNegated(source) && !isNegated(translation), 'implicitNegation'),
-    ...listIf(hasWrongScript(source, translation), 'script'),
-    ...listIf(hasWrongLength(source, translation), 'length'),
-    ...listIf(hasRepetitionLoop(source, translation), 'repetition'),
-    ...listIf(hasImpoliteAddress(source, translation), 'address'),
+    ...listFaultIf(isNegated(source) && !isNegated(translation), 'implicitNegation'),
+    ...listFaultIf(hasWrongScript(source, translation), 'script'),
+    ...listFaultIf(hasWrongLength(source, translation), 'length'),
+    ...listFaultIf(hasRepetitionLoop(source, translation), 'repetition'),
+    ...listFaultIf(hasImpoliteAddress(source, translation), 'address'),
   ];
 }
 

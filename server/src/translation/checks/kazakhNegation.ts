@@ -8,13 +8,13 @@ const NOUNS = [
   'фирма', 'ферма', 'проблема', '~грамма', '~[иткнфл]ома', '~[аи]зма',
 ];
 /** Verb forms after these stems are not negative either: тұмау is "flu" and қамады "locked up". */
-const OTHER_LOOKALIKES = 'немесе|тұма[уй]|көмей|самай|сарымай|жақпамай|(?:қама|жама)(?![м])|демеу';
+const OTHER_HOMOGRAPHS = 'немесе|тұма[уй]|көмей|самай|сарымай|жақпамай|(?:қама|жама)(?![м])|демеу';
 /** Бөлмеңіз is "your room" inside a clause and "do not split" at its end. */
 const NOUN_INSIDE_CLAUSE = '(?:бөлме|таңба|~[лтдн][ае]м[ае])ң[ыі]з (?!де|және|ал |бірақ)';
-const LOOKALIKE = `${OTHER_LOOKALIKES}|${NOUN_INSIDE_CLAUSE}|бөлме(?:сін|(?!\\p{L}))|(?:${NOUNS.join('|')})(?:ң[ыі]з|с[ыі]н|(?!\\p{L}))`;
+const HOMOGRAPH = `${OTHER_HOMOGRAPHS}|${NOUN_INSIDE_CLAUSE}|бөлме(?:сін|(?!\\p{L}))|(?:${NOUNS.join('|')})(?:ң[ыі]з|с[ыі]н|(?!\\p{L}))`;
 
 /** The suffix assimilates to the last sound of the verb stem: барма, жазба, ішпе. */
-const NEGATIVE_STEM = `(?!${LOOKALIKE})\\p{L}+?(?:[аәеиоөұүыіуюярлй]м|[зжмнң]б|[кқпстш]п)[ае]`;
+const NEGATIVE_STEM = `(?!${HOMOGRAPH})\\p{L}+?(?:[аәеиоөұүыіуюярлй]м|[зжмнң]б|[кқпстш]п)[ае]`;
 const FINITE_ENDING =
   '(?:ң[ыі]з(?![дғгбн](?![ае]р))|ңд[ае]р|й[дтмс][ыі]|[ғг][ае]н|д[ыі]|у|с[ае]|п[тп][ыі])~';
 const CLAUSE_END = '(?= ?(?:[,.!]|$| деп))';

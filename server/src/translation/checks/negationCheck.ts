@@ -67,8 +67,8 @@ export function isNegated(sentence: Sentence): boolean {
 export function hasMissingNegation(sentence: Sentence, other: Sentence): boolean {
   const otherClauses = listNegatedClauses(other);
   // A "without" or "only" in both sentences translates itself, not a negation.
-  const spareParaphraseCount = Math.max(0, countParaphrases(other) - countParaphrases(sentence));
+  const extraParaphraseCount = Math.max(0, countParaphrases(other) - countParaphrases(sentence));
   const explicitCount =
     countMatches(otherClauses, DEFINITE_NEGATIONS) + countMatches(otherClauses, COORDINATORS);
-  return listNegatedClauses(sentence).length > explicitCount + spareParaphraseCount;
+  return listNegatedClauses(sentence).length > explicitCount + extraParaphraseCount;
 }

@@ -74,8 +74,10 @@ function combineValues(number: NumberSpan, next: NumberSpan, text: string): numb
     if (factor > 0) return number.value - factor + factor * next.value;
   }
   const nextMagnitude = 10 ** String(next.value).length;
-  const hasRoom = number.value > 0 && number.value % nextMagnitude === 0;
-  return !number.isDigits && hasRoom && next.value >= 1 ? number.value + next.value : undefined;
+  const hasZeroLowDigits = number.value > 0 && number.value % nextMagnitude === 0;
+  return !number.isDigits && hasZeroLowDigits && next.value >= 1
+    ? number.value + next.value
+    : undefined;
 }
 
 function extendNumber(

@@ -67,9 +67,15 @@ describe('parsePack', () => {
     fc.assert(property, SEED);
   });
 
-  it('rejects every truncated or extended file', () => {
+  it('rejects every truncated file', () => {
     const property = fc.property(packArbitrary, fc.nat(), ({ bytes }, length) => {
       expect(() => parsePack(bytes.subarray(0, length % bytes.length))).toThrow(RangeError);
+    });
+    fc.assert(property, SEED);
+  });
+
+  it('rejects trailing data', () => {
+    const property = fc.property(packArbitrary, ({ bytes }) => {
       expect(() => parsePack(Buffer.concat([bytes, Buffer.of(0)]))).toThrow(
         /after its last tensor/,
       );

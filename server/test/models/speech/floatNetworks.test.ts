@@ -4,12 +4,12 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { REFERENCE_DIRECTORY } from '../../../dev/environment';
 import { createSession, createTensor } from '../../../src/inference/onnx/session';
+import { transposeMatrix } from '../../../src/inference/onnx/tensorLayout';
 import { searchTokens } from '../../../src/inference/speech/beamSearch';
 import { computeFeatures } from '../../../src/inference/speech/features';
 import { buildDecoder } from '../../../src/inference/speech/networks/decoder';
 import { buildEncoder } from '../../../src/inference/speech/networks/encoder';
 import { buildJoiner } from '../../../src/inference/speech/networks/joiner';
-import { transposeMatrix } from '../../../src/inference/speech/networks/matrix';
 import { NetworkBuilder } from '../../../src/inference/speech/networks/networkBuilder';
 import { listAllowedTokenIds } from '../../../src/inference/speech/networks/vocabulary';
 import { readWeightFile, requireEntry } from '../../../src/inference/speech/networks/weightFile';

@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 
 import { DEVELOPMENT_CONFIG, MODEL_DIRECTORY, REFERENCE_DIRECTORY } from '../../../dev/environment';
 import { decodeAudio } from '../../../src/inference/audio/decodeAudio';
+import { countElements } from '../../../src/inference/onnx/tensorLayout';
 
 export const ENGINE_OPTIONS = {
   modelDirectory: join(MODEL_DIRECTORY, 'speech'),
@@ -39,7 +40,7 @@ export function expectSummaryToMatch(
   { name, shape, mean, rms, rows }: TensorSummary,
   tolerance: { value: number; statistic: number },
 ) {
-  expect(values.length, name).toBe(shape.reduce((product, size) => product * size, 1));
+  expect(values.length, name).toBe(countElements(shape));
   const actualRms = Math.sqrt(computeMean(values.map((value) => value * value)));
   expect(Math.abs(computeMean(values) - mean) / rms, name).toBeLessThan(tolerance.statistic);
   expect(Math.abs(actualRms - rms) / rms, name).toBeLessThan(tolerance.statistic);

@@ -21,7 +21,7 @@ describeWithFiles('translation engine', REQUIRED_PATHS, () => {
     translator = await loadTranslationEngine(BASE_MODEL_OPTIONS);
   });
 
-  async function translateBest(sentences: TranslationTask['sentences']) {
+  async function listBestTranslations(sentences: TranslationTask['sentences']) {
     const results = await translator.translateBatch({ ...TASK, sentences });
     return results.map(([{ text }]) => text);
   }
@@ -33,19 +33,20 @@ describeWithFiles('translation engine', REQUIRED_PATHS, () => {
       { text: '请问医院在哪里？' },
     ];
     const singleResults = [];
-    for (const sentence of sentences) singleResults.push(...(await translateBest([sentence])));
-    expect(await translateBest(sentences)).toEqual(singleResults);
+    for (const sentence of sentences)
+      singleResults.push(...(await listBestTranslations([sentence])));
+    expect(await listBestTranslations(sentences)).toEqual(singleResults);
   });
 
-  it('generates a required stem and avoids a banned string', async () => {
+  it('generates a required stem under constraints', async () => {
     const constraints = { requiredStems: [[' 50 юань']], bannedStrings: ['теңге'] };
-    expect(await translateBest([{ text: '这个50元。', constraints }])).toEqual([
+    expect(await listBestTranslations([{ text: '这个50元。', constraints }])).toEqual([
       expect.stringMatching(/50 юан/),
     ]);
   });
 
   it('rejects a sentence that exceeds the position table', async () => {
-    await expect(translateBest([{ text: '酐'.repeat(200) }])).rejects.toThrow(/limit 512/);
+    await expect(listBestTranslations([{ text: '酐'.repeat(200) }])).rejects.toThrow(/limit 512/);
   });
 
   describe('behind the service', () => {
@@ -78,7 +79,7 @@ describeWithFiles('translation engine', REQUIRED_PATHS, () => {
       expect(text).toContain('<nl>');
     });
 
-    it('ignores NUL and survives a lone surrogate', async () => {
+    it('translates text that contains invalid code units', async () => {
       const { text } = await translateText('谢\0谢\uD800');
       expect(text).toMatch(/ра[хқ]мет/i);
       expect(text.isWellFormed()).toBe(true);

@@ -24,8 +24,11 @@ describeWithFiles('translation weight files', REQUIRED_PATHS, () => {
     expectCheckpoint(matrix.values, expected, vectors.tolerances.weights.error_over_rms);
   });
 
-  it.each(vectors.tokenizer)('encodes and decodes $text', ({ language, text, ids }) => {
+  it.each(vectors.tokenizer)('encodes $text', ({ language, text, ids }) => {
     expect(tokenizers[language].encodeText(text)).toEqual(ids);
+  });
+
+  it.each(vectors.tokenizer)('decodes $text', ({ language, text, ids }) => {
     expect(tokenizers[language].decodeIds(ids)).toBe(text);
   });
 

@@ -70,7 +70,7 @@ describe('uncertainty', () => {
     expect(parseRows(text)[0]).toMatch(/\|uncertain$/);
   });
 
-  it('doubts an unmarked abnormal value on a report that marks the others', () => {
+  it('gives no flag to an unmarked abnormal value on a report that marks the others', () => {
     const rows = parseRows(`
       ALT    90 H    9-50
       AST    90 H    15-40

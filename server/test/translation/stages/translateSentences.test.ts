@@ -5,7 +5,7 @@ import { createRecordingTranslator, type ProposeTexts } from '../recordingTransl
 const DIRECTION = { source: 'zh', target: 'kk' } as const;
 const PRICE = '这个50元。';
 
-async function translateWith(
+async function runTranslation(
   texts: string[],
   proposeTexts: ProposeTexts,
   signal = new AbortController().signal,
@@ -25,7 +25,7 @@ describe('translateSentences', () => {
   afterEach(() => vi.useRealTimers());
 
   it('stops at the best-ranked hypothesis that passes the checks', async () => {
-    const { results, tasks } = await translateWith([PRICE], () => [
+    const { results, tasks } = await runTranslation([PRICE], () => [
       'Бұл 50 теңге.',
       'Бұл 50 юань.',
       'Мынау 50 юань.',
@@ -35,7 +35,7 @@ describe('translateSentences', () => {
   });
 
   it('searches under constraints for only the sentence that failed', async () => {
-    const { results, tasks } = await translateWith(['好。', PRICE], (text, task) => {
+    const { results, tasks } = await runTranslation(['好。', PRICE], (text, task) => {
       if (text === '好。') return ['Жақсы.'];
       return [task.sentences[0].constraints ? 'Бұл 50 юань.' : 'Бұл 50 теңге.'];
     });
@@ -46,19 +46,19 @@ describe('translateSentences', () => {
   });
 
   it('marks the hypothesis with the fewest faults when none passes', async () => {
-    const { results } = await translateWith([PRICE], () => ['Бұл 60 теңге емес.', 'Бұл 60 юань.']);
+    const { results } = await runTranslation([PRICE], () => ['Бұл 60 теңге емес.', 'Бұл 60 юань.']);
     expect(results).toEqual([{ text: 'Бұл 60 юань.', isUnverified: true }]);
   });
 
   it('returns the marked source when the model gives no text', async () => {
-    expect((await translateWith(['好。'], () => [''])).results).toEqual([
+    expect((await runTranslation(['好。'], () => [''])).results).toEqual([
       { text: '好。', isUnverified: true },
     ]);
   });
 
   it('sends a long text in small greedy batches and keeps its order', async () => {
     const texts = createDistinctSentences(45, 44);
-    const { results, tasks } = await translateWith(texts, (text) => [text]);
+    const { results, tasks } = await runTranslation(texts, (text) => [text]);
     expect(results.map(({ text }) => text)).toEqual(texts);
     expect(tasks[0].beamWidth).toBe(1);
     expect(Math.max(...tasks.map(({ sentences }) => sentences.length))).toBeLessThanOrEqual(8);
@@ -67,7 +67,7 @@ describe('translateSentences', () => {
   it('starts no task after the signal has fired', async () => {
     const controller = new AbortController();
     const startedTasks = new Set();
-    const translation = translateWith(
+    const translation = runTranslation(
       createDistinctSentences(45, 44),
       (text, task) => {
         startedTasks.add(task);
@@ -82,7 +82,7 @@ describe('translateSentences', () => {
 
   it('does not retry after a slow first stage', async () => {
     vi.useFakeTimers();
-    const { results, tasks } = await translateWith([PRICE], () => {
+    const { results, tasks } = await runTranslation([PRICE], () => {
       vi.advanceTimersByTime(15_000);
       return ['Бұл 50 теңге.'];
     });
@@ -93,7 +93,7 @@ describe('translateSentences', () => {
   it('refuses 1,000 distinct sentences before any model work', async () => {
     const proposeTexts = vi.fn();
     await expect(
-      translateWith(createDistinctSentences(1000, 2), proposeTexts),
+      runTranslation(createDistinctSentences(1000, 2), proposeTexts),
     ).rejects.toMatchObject({ code: 'payload_too_large' });
     expect(proposeTexts).not.toHaveBeenCalled();
   });

@@ -1,6 +1,8 @@
 import { GraphBuilder } from '../../onnx/graphBuilder';
 import type { Value } from '../../onnx/graphBuilder';
-import { quantizeRows, transposeMatrix } from './matrix';
+import { transposeMatrix } from '../../onnx/tensorLayout';
+import type { WeightFormat } from '../../onnx/weightFormat';
+import { quantizeRows } from './matrix';
 import { requireEntry } from './weightFile';
 import type { WeightFile } from './weightFile';
 import { dequantizeTensor } from './weightTensor';
@@ -9,9 +11,6 @@ import { dequantizeTensor } from './weightTensor';
 export const NETWORK_CODE_DIRECTORY = import.meta.dirname;
 
 const OPSET_VERSION = 23;
-
-/** `float` is the reference that matches the test vectors; `quantized` multiplies in int8. */
-export type WeightFormat = 'float' | 'quantized';
 
 interface LinearLayer {
   outputSize: number;

@@ -5,9 +5,9 @@ import { ModelProtoSchema } from 'onnx-buf';
 
 import { ByteReader } from '../../onnx/byteReader';
 import type { Value } from '../../onnx/graphBuilder';
+import { countElements } from '../../onnx/tensorLayout';
 import { NetworkBuilder } from './networkBuilder';
 import type { WeightFile } from './weightFile';
-import { countElements } from './weightTensor';
 import type { WeightTensor } from './weightTensor';
 
 /** Each window of 32 ms is preceded by the last samples of the previous window. */

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 
 import { ByteReader } from '../../onnx/byteReader';
-import { countElements } from './weightTensor';
+import { countElements } from '../../onnx/tensorLayout';
 import type { QuantizedTensor, WeightTensor } from './weightTensor';
 
 /** The digit only indicates which metadata keys may occur; the layout is the same. */

@@ -1,3 +1,5 @@
+import { countElements } from '../../onnx/tensorLayout';
+
 interface FloatTensor {
   kind: 'float';
   shape: number[];
@@ -15,10 +17,6 @@ export interface QuantizedTensor {
 }
 
 export type WeightTensor = FloatTensor | QuantizedTensor;
-
-export function countElements(shape: readonly number[]): number {
-  return shape.reduce((product, size) => product * size, 1);
-}
 
 /** 8-bit codes are two's complement; 4-bit codes have offset 8, low nibble first. */
 function readCode({ bits, codes }: QuantizedTensor, index: number): number {

@@ -1,8 +1,8 @@
 import type { Value } from '../../onnx/graphBuilder';
+import { transposeMatrix } from '../../onnx/tensorLayout';
 import { applySwooshR } from './activations';
 import { applyDepthwiseConvolution } from './depthwiseConvolution';
 import { countFrames, listFrameIndices } from './frameOperations';
-import { transposeMatrix } from './matrix';
 import type { NetworkBuilder } from './networkBuilder';
 import type { StackContext } from './stackContext';
 

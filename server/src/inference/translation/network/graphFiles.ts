@@ -2,13 +2,14 @@ import { join } from 'node:path';
 import type { SpokenLanguage } from '@tildes/domain/languages';
 import type { GraphBuilder } from '../../onnx/graphBuilder';
 import { openGraphCache } from '../../onnx/graphCache';
+import type { WeightFormat } from '../../onnx/weightFormat';
 import { readAdapter } from '../weights/adapterReader';
 import { getTensor, readPack } from '../weights/packReader';
 import { dequantizeTensor } from '../weights/storedTensor';
 import { buildDecoderStep } from './decoderStep';
 import { buildEncoder } from './encoder';
 import { buildMemoryProjection } from './memoryProjection';
-import type { LanguageWeights, WeightFormat } from './networkContext';
+import type { LanguageWeights } from './networkContext';
 
 interface WeightOptions {
   /** The directory of the `.ttpack.gz` files. */

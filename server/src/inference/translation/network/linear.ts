@@ -1,4 +1,5 @@
 import type { GraphBuilder, Value } from '../../onnx/graphBuilder';
+import { transposeMatrix } from '../../onnx/tensorLayout';
 import type { Matrix } from '../weights/storedTensor';
 import { addInt8Product, quantizeActivations } from './int8Product';
 import type { NetworkContext } from './networkContext';
@@ -6,12 +7,7 @@ import type { NetworkContext } from './networkContext';
 /** Multiplies `input` [..., columnCount] by the transpose of `matrix` in float32. */
 export function addFloatProduct(graph: GraphBuilder, input: Value, matrix: Matrix): Value {
   const { rowCount, columnCount, values } = matrix;
-  const transposed = new Float32Array(values.length);
-  for (let row = 0; row < rowCount; row++) {
-    for (let column = 0; column < columnCount; column++) {
-      transposed[column * rowCount + row] = values[row * columnCount + column];
-    }
-  }
+  const transposed = transposeMatrix(values, rowCount);
   return graph.matMul(input, graph.addConstant(transposed, [columnCount, rowCount]));
 }
 

@@ -1,11 +1,9 @@
 import { GraphBuilder } from '../../onnx/graphBuilder';
+import type { WeightFormat } from '../../onnx/weightFormat';
 import type { LowRankUpdate } from '../weights/adapterReader';
 import type { Matrix } from '../weights/storedTensor';
 
 const OPSET_VERSION = 23;
-
-/** Only `float` can be compared tightly with the test vectors; it needs four times the memory. */
-export type WeightFormat = 'quantized' | 'float';
 
 /** The shared and private weights of one language. */
 export interface LanguageWeights {

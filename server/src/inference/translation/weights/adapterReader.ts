@@ -23,7 +23,7 @@ const tensorEntrySchema = z.object({
 /** Parses a safetensors file: an 8-byte header length, a JSON header, then the tensor data. */
 export function parseAdapter(bytes: Uint8Array): Adapter {
   const reader = new ByteReader(bytes);
-  const headerLength = reader.readUint32() + reader.readUint32() * 2 ** 32;
+  const headerLength = reader.readUint64();
   const header = z.record(z.string(), z.unknown()).parse(JSON.parse(reader.readUtf8(headerLength)));
   const data = reader.readBytes(reader.remainingByteCount);
 

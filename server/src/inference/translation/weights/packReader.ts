@@ -20,7 +20,7 @@ function readTensorRecord(reader: ByteReader): [name: string, tensor: StoredTens
   reader.readUint16(); // The group size follows from the storage type.
   const rowCount = reader.readUint32();
   const columnCount = reader.readUint32();
-  const payloadLength = reader.readUint32() + reader.readUint32() * 2 ** 32;
+  const payloadLength = reader.readUint64();
   const expectedLength = computePayloadLength(storageType, rowCount * columnCount);
   if (payloadLength !== expectedLength) {
     throw new RangeError(

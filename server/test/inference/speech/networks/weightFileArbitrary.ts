@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-
-import { countElements } from '../../../../src/inference/speech/networks/weightTensor';
+import { countElements } from '../../../../src/inference/onnx/tensorLayout';
 
 const SCALES = [
   { value: 0, float16: 0x0000 },

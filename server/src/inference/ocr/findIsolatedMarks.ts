@@ -15,7 +15,7 @@ const MAX_ROW_OFFSET = 0.45;
 const CLEARANCE = 0.2;
 
 /** Finds cells of one character (↑, -, +, 0, %, 氯), which the detector often misses. */
-export function findLoneMarks(image: Bitmap, regions: Region[]): Region[] {
+export function findIsolatedMarks(image: Bitmap, regions: Region[]): Region[] {
   if (regions.length === 0) return [];
   const lineHeight = computeMedian(regions.map(({ height }) => height));
   const angle = computeMedian(regions.map((region) => region.angle));
@@ -45,13 +45,13 @@ function getSize({ width, height }: Region): number {
 function mergeStrokes(strokes: Region[], maxSize: number): Region[] {
   const marks: Region[] = [];
   for (const stroke of strokes) {
-    const encloseWith = (mark: Region): Region =>
+    const computeUnion = (mark: Region): Region =>
       enclosePoints([mark, stroke].flatMap(getCorners), stroke.angle);
     const index = marks.findIndex(
-      (mark) => Math.abs(mark.y - stroke.y) < maxSize && getSize(encloseWith(mark)) < maxSize,
+      (mark) => Math.abs(mark.y - stroke.y) < maxSize && getSize(computeUnion(mark)) < maxSize,
     );
     if (index < 0) marks.push(stroke);
-    else marks[index] = encloseWith(marks[index]);
+    else marks[index] = computeUnion(marks[index]);
   }
   return marks;
 }
