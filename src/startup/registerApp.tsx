@@ -2,9 +2,11 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useExpoRecorder } from '@/services/audio/recorder';
 import { ServicesProvider, type Adapters } from '@/services/ServicesProvider';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 /**
  * Starts the app with an entry point's adapters. The recorder is added here because expo-audio
@@ -18,8 +20,10 @@ export function registerApp(entryAdapters: Omit<Adapters, 'recorder'>, banner?: 
     const adapters = useMemo(() => ({ ...entryAdapters, recorder }), [recorder]);
     return (
       <ServicesProvider adapters={adapters}>
-        <ExpoRoot context={routes} />
-        {banner}
+        <View style={layoutStyles.fill}>
+          <ExpoRoot context={routes} />
+          {banner}
+        </View>
       </ServicesProvider>
     );
   }
