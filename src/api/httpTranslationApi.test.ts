@@ -43,6 +43,7 @@ test.each([
 });
 
 test.each([
+  [413, 'tooLarge'],
   [429, 'busy'],
   [503, 'busy'],
   [504, 'timeout'],

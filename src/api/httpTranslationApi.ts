@@ -10,7 +10,12 @@ import type { Network } from '@/services/network';
 
 import type { ApiFailure, ApiResult, TranslationApi } from './translationApi';
 
-const BUSY_STATUSES = [HttpStatusCode.TooManyRequests, HttpStatusCode.ServiceUnavailable];
+const FAILURES_BY_STATUS: Partial<Record<number, ApiFailure>> = {
+  [HttpStatusCode.PayloadTooLarge]: 'tooLarge',
+  [HttpStatusCode.TooManyRequests]: 'busy',
+  [HttpStatusCode.ServiceUnavailable]: 'busy',
+  [HttpStatusCode.GatewayTimeout]: 'timeout',
+};
 const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
 
 function createForm(fields: Record<string, string | Blob>): FormData {
@@ -21,9 +26,7 @@ function createForm(fields: Record<string, string | Blob>): FormData {
 
 function classifyError(error: unknown, elapsedMs: number): ApiFailure {
   if (!isAxiosError(error)) return 'failed';
-  const status = error.response?.status;
-  if (status !== undefined && BUSY_STATUSES.includes(status)) return 'busy';
-  if (status !== undefined) return status === HttpStatusCode.GatewayTimeout ? 'timeout' : 'failed';
+  if (error.response) return FAILURES_BY_STATUS[error.response.status] ?? 'failed';
   // Android reports an expired timeout as a generic network error.
   const isTimeout =
     TIMEOUT_CODES.includes(error.code) || elapsedMs >= (error.config?.timeout ?? Infinity);

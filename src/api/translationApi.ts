@@ -9,7 +9,7 @@ export type PhotoMode =
   paths['/photo']['post']['requestBody']['content']['multipart/form-data']['mode'];
 export type PhotoReading = Schemas['PhotoResponse'];
 
-export type ApiFailure = 'offline' | 'timeout' | 'busy' | 'failed';
+export type ApiFailure = 'offline' | 'timeout' | 'busy' | 'tooLarge' | 'failed';
 export type ApiResult<Value> = { isOk: true; value: Value } | { isOk: false; failure: ApiFailure };
 
 /** The app's only way to the server. No method rejects, and an aborted call counts as `failed`. */

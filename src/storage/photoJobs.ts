@@ -49,7 +49,7 @@ const photoJobSchema = z.object({
   /** Width divided by height. */
   aspectRatio: z.number(),
   status: z.enum(['pending', 'reading', 'done', 'failed']),
-  error: z.enum(['offline', 'timeout', 'busy', 'failed', 'interrupted']).nullable(),
+  error: z.enum(['offline', 'timeout', 'busy', 'tooLarge', 'failed', 'interrupted']).nullable(),
   lines: z.array(lineSchema),
   labRows: z.array(labRowSchema),
   billRows: z.array(billRowSchema),

@@ -47,6 +47,11 @@ export const photo = {
     zh: '没能识别这张照片，请重试。',
     kk: 'Сурет оқылмады. Қайталап көріңіз.',
   },
+  'error-tooLarge': {
+    en: 'There is too much text. Photograph one part at a time.',
+    zh: '文字太多了，请分几部分拍。',
+    kk: 'Мәтін тым көп. Бөліп-бөліп түсіріңіз.',
+  },
   'error-timeout': {
     en: 'Reading took too long. Try again.',
     zh: '识别超时，请重试。',

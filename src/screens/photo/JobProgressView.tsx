@@ -23,6 +23,7 @@ const ERROR_MESSAGES: Record<NonNullable<PhotoJob['error']>, MessageKey> = {
   offline: 'speech.offline',
   busy: 'speech.busy',
   timeout: 'photo.error-timeout',
+  tooLarge: 'photo.error-tooLarge',
   failed: 'photo.error-failed',
   interrupted: 'photo.error-interrupted',
 };

@@ -27,6 +27,7 @@ const TRANSCRIPTION_FAILURES: Record<ApiFailure, TurnFailure> = {
   offline: 'offline',
   busy: 'busy',
   timeout: 'transcriptionTimeout',
+  tooLarge: 'transcriptionFailed',
   failed: 'transcriptionFailed',
 };
 
@@ -34,6 +35,7 @@ const TRANSLATION_FAILURES: Record<ApiFailure, TurnFailure> = {
   offline: 'offline',
   busy: 'busy',
   timeout: 'translationFailed',
+  tooLarge: 'translationFailed',
   failed: 'translationFailed',
 };
 
