@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Config } from './config';
@@ -71,7 +70,7 @@ export async function startEngine<Name extends EngineName>(
   name: Name,
   config: Config,
   logger: Logger,
-  adapterPath: string | null = existsSync(ADAPTER_PATH) ? ADAPTER_PATH : null,
+  adapterPath: string | null = ADAPTER_PATH,
 ): Promise<EngineOf<Name>> {
   const { model, workerFile } = ENGINE_DEFINITIONS[name];
   const { cacheDirectory, threadCount, weightFormat, workerCount, maxQueueLength } = config;
