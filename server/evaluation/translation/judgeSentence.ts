@@ -83,8 +83,10 @@ function containsNumber(output: string, value: number, language: SpokenLanguage)
 
 function listDigitNumbers(text: string): number[] {
   const digitGroups =
-    text.replace(/(?<=[1-9]\d*)[ ,](?=\d{3}(?!\d))/g, '').match(/\d+(?:[.,]\d+)?/g) ?? [];
-  return digitGroups.map((digits) => Number(digits.replace(',', '.')));
+    text.replace(/(?<=[1-9]\d*)[ ,](?=\d{3}(?!\d))/g, '').match(/\d+(?:[.,]\d+)?万?/g) ?? [];
+  return digitGroups.map(
+    (digits) => parseFloat(digits.replace(',', '.')) * (digits.endsWith('万') ? 10_000 : 1),
+  );
 }
 
 function hasWrongNumber(sentence: AnnotatedSentence, output: string): boolean {

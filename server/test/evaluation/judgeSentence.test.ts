@@ -25,6 +25,11 @@ describe('judgeSentence', () => {
     ).toEqual([]);
   });
 
+  it('reads digits before 万 as tens of thousands', () => {
+    const sentence = { ...SENTENCE, target_language: 'zh', terms: '元', numbers: '50000' } as const;
+    expect(judgeSentence(sentence, '不是5万元。')).toEqual([]);
+  });
+
   it.each([
     ['Дәрі 25 юань емес.', 'term'],
     ['Аспирин 250 юань емес.', 'number'],
