@@ -21,8 +21,9 @@ export function createSession(
     enableCpuMemArena: false,
     // Memory patterns are cached for each input shape, and the shapes differ between requests.
     enableMemPattern: false,
-    // Every session has its own thread pool, and spinning pools compete with the active one.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Waking a thread takes longer than most operators, so threads spin between operators. They
+    // stop soon, because every session has its own pool, which would compete with the active one.
+    extra: { session: { intra_op: { spin_duration_us: '200' } } },
     ...overrides,
   };
   // The two branches select different overloads.

@@ -18,6 +18,9 @@ export const DECODER_LAYER_COUNT = 8;
 /** All languages share the first decoder layers; the rest belong to the target language. */
 export const SHARED_DECODER_LAYER_COUNT = 5;
 
+/** The keys and the values of each decoder layer. */
+export const CACHE_TENSOR_COUNT = 2 * DECODER_LAYER_COUNT;
+
 export const PADDING_ID = 0;
 export const START_ID = 1;
 export const END_ID = 2;

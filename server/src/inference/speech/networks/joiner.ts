@@ -1,5 +1,5 @@
 import { HIDDEN_SIZE } from './decoder';
-import { selectRows } from './matrix';
+import { selectRows } from './selectRows';
 import type { NetworkBuilder } from './networkBuilder';
 import { listAllowedTokenIds } from './vocabulary';
 

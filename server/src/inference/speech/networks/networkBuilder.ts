@@ -1,8 +1,8 @@
 import { GraphBuilder } from '../../onnx/graphBuilder';
 import type { Value } from '../../onnx/graphBuilder';
+import { quantizeRows } from '../../onnx/quantizeRows';
 import { transposeMatrix } from '../../onnx/tensorLayout';
 import type { WeightFormat } from '../../onnx/weightFormat';
-import { quantizeRows } from './matrix';
 import { requireEntry } from './weightFile';
 import type { WeightFile } from './weightFile';
 import { dequantizeTensor } from './weightTensor';

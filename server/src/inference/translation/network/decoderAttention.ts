@@ -17,17 +17,15 @@ export class DecoderContext extends NetworkContext {
   readonly sourceMask = addSourceMask(this.graph);
   readonly rotateHeads = addRotaryEmbedding(this.graph, ['rowCount', 1]);
   readonly controlBits = this.graph.addInput('controlBits', 'float32', [1, CONTROL_BIT_COUNT]);
-  /** For each row, the row of the previous step that it extends. */
-  readonly parentRows = this.graph.addInput('parentRows', 'int32', ['rowCount']);
+  /** The current position's slice of each cache tensor, in the order of the cache inputs. */
+  readonly cacheEntries: Value[] = [];
 }
 
-/** Gathering by parent row reorders beams, expands them and drops finished sentences at once. */
-function extendCache({ graph, parentRows }: DecoderContext, name: string, entry: Value): Value {
-  const shape = ['previousRowCount', CACHE_HEAD_COUNT, 'position', HEAD_WIDTH];
-  const past = graph.addInput(`past.${name}`, 'float32', shape);
-  const present = graph.concat([graph.gather(past, parentRows), entry], 2);
-  graph.addOutput(`present.${name}`, present);
-  return present;
+function extendCache({ graph, cacheEntries }: DecoderContext, entry: Value): Value {
+  const shape = ['rowCount', CACHE_HEAD_COUNT, 'position', HEAD_WIDTH];
+  const past = graph.addInput(`cache${cacheEntries.length}`, 'float32', shape);
+  cacheEntries.push(entry);
+  return graph.declareShape(graph.concat([past, entry], 2), shape.with(2, 'length'));
 }
 
 export function addSelfAttention(context: DecoderContext, input: Value, layerIndex: number): Value {
@@ -49,8 +47,8 @@ export function addSelfAttention(context: DecoderContext, input: Value, layerInd
   const groupedShape = [CACHE_HEAD_COUNT, HEAD_COUNT / CACHE_HEAD_COUNT, HEAD_WIDTH];
   const attended = addAttention(graph, {
     queries: reshapeRows(rotateHeads(queries), groupedShape),
-    keys: extendCache(context, `keys${layerIndex}`, rotateHeads(keys)),
-    values: extendCache(context, `values${layerIndex}`, projectHeads('v_proj', CACHE_HEAD_COUNT)),
+    keys: extendCache(context, rotateHeads(keys)),
+    values: extendCache(context, projectHeads('v_proj', CACHE_HEAD_COUNT)),
   });
   const merged = graph.addNode('Reshape', [attended, graph.addNode('Shape', [input])]);
   graph.declareShape(merged, ['sentenceCount', 'rowsPerSentence', MODEL_WIDTH]);

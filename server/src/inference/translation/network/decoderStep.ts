@@ -75,5 +75,6 @@ export function buildDecoderStep(weights: LanguageWeights): GraphBuilder {
   }
   graph.markCheckpoint('decoder.final_state', hiddenState);
   graph.addOutput('logProbabilities', addOutputDistribution(context, hiddenState));
+  graph.addOutput('cacheEntries', graph.concat(context.cacheEntries, 0));
   return graph;
 }

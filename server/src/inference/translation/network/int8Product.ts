@@ -1,4 +1,6 @@
 import type { GraphBuilder, Value } from '../../onnx/graphBuilder';
+import { quantizeRows } from '../../onnx/quantizeRows';
+import { transposeMatrix } from '../../onnx/tensorLayout';
 import type { Matrix } from '../weights/storedTensor';
 
 interface QuantizedActivations {
@@ -10,8 +12,6 @@ interface QuantizedActivations {
 
 const ACTIVATION_STEP = 1 / 127;
 const ACTIVATION_ZERO_POINT = 128;
-/** AVX2 kernels add two uint8 × int8 products in 16 bits, which saturates for larger weights. */
-const MAX_WEIGHT_CODE = 64;
 
 /** Scales each token separately, so that a sentence's result does not depend on its batch. */
 export function quantizeActivations(graph: GraphBuilder, input: Value): QuantizedActivations {
@@ -23,35 +23,19 @@ export function quantizeActivations(graph: GraphBuilder, input: Value): Quantize
   return { codes, zeroPoint, magnitudes };
 }
 
-/** Returns transposed codes [columnCount, rowCount] and one scale for each row. */
-function quantizeMatrix(matrix: Matrix): { codes: Int8Array; scales: Float32Array } {
-  const { rowCount, columnCount, values } = matrix;
-  const codes = new Int8Array(values.length);
-  const scales = new Float32Array(rowCount);
-  for (let row = 0; row < rowCount; row++) {
-    const rowValues = values.subarray(row * columnCount, (row + 1) * columnCount);
-    let magnitude = 0;
-    for (let column = 0; column < columnCount; column++) {
-      magnitude = Math.max(magnitude, Math.abs(rowValues[column]));
-    }
-    scales[row] = magnitude / MAX_WEIGHT_CODE;
-    for (let column = 0; column < columnCount; column++) {
-      codes[column * rowCount + row] = Math.floor(rowValues[column] / scales[row] + 0.5);
-    }
-  }
-  return { codes, scales };
-}
-
 /** Multiplies the activations by the transpose of `matrix` with 8-bit integer arithmetic. */
 export function addInt8Product(
   graph: GraphBuilder,
   activations: QuantizedActivations,
   matrix: Matrix,
 ): Value {
-  const { codes, scales } = quantizeMatrix(matrix);
+  const { codes, scales } = quantizeRows(matrix.values, matrix.rowCount);
   const unitProduct = graph.addNode('com.microsoft.MatMulIntegerToFloat', [
     activations.codes,
-    graph.addConstant(codes, [matrix.columnCount, matrix.rowCount]),
+    graph.addConstant(transposeMatrix(codes, matrix.rowCount), [
+      matrix.columnCount,
+      matrix.rowCount,
+    ]),
     ACTIVATION_STEP,
     graph.addConstant(scales),
     activations.zeroPoint,

@@ -1,17 +1,15 @@
 import { createTensor } from '../../onnx/session';
 import type { LanguageModel } from '../languageModel';
 import { MAX_SEQUENCE_LENGTH, START_ID, VOCABULARY_SIZE } from '../modelDimensions';
-import type { StoredTensor } from '../weights/storedTensor';
+import { KeyValueCache } from './keyValueCache';
 import {
   createControlBits,
-  createEmptyCache,
   createEncoderInputs,
   createStepInputs,
-  extractCache,
   retainSentences,
   type Tensors,
 } from './modelInputs';
-import type { SentenceSearch } from './sentenceSearch';
+import type { SentenceSearch, TokenSequence } from './sentenceSearch';
 
 export interface BatchEntry {
   /** Including the start and end ids. */
@@ -51,21 +49,18 @@ async function encodeSentences(entries: BatchEntry[], options: BatchOptions): Pr
 }
 
 /** Every sentence gets the same row count; spare rows repeat its first sequence and are ignored. */
-function createRowInputs(
-  entries: ActiveEntry[],
-  embeddingTable: StoredTensor,
-  position: number,
-): Tensors {
+function listRows(entries: BatchEntry[]): TokenSequence[][] {
   const sequenceLists = entries.map(({ search }) => search.getActiveSequences());
   const length = Math.max(...sequenceLists.map((sequences) => sequences.length));
-  const rowLists = sequenceLists.map((sequences) =>
+  return sequenceLists.map((sequences) =>
     Array.from({ length }, (_value, index) => sequences.at(index) ?? sequences[0]),
   );
-  const lastIdLists = rowLists.map((rows) => rows.map(({ ids }) => ids.at(-1) ?? START_ID));
-  const parentRows = rowLists.flatMap((rows, index) =>
+}
+
+function listParentRows(entries: ActiveEntry[]): number[] {
+  return listRows(entries).flatMap((rows, index) =>
     rows.map(({ parentIndex }) => entries[index].firstRow + parentIndex),
   );
-  return createStepInputs(embeddingTable, lastIdLists, parentRows, position);
 }
 
 function advanceSearches(entries: ActiveEntry[], { logProbabilities }: Tensors): void {
@@ -88,19 +83,20 @@ export async function runBatchSearch(entries: BatchEntry[], options: BatchOption
     controlBits: createControlBits(options.isFormal),
   };
   let memory = await encodeSentences(entries, options);
-  let cache = createEmptyCache(entries.length);
+  const cache = new KeyValueCache(entries.length);
   let active = entries.map((entry, index) => ({ ...entry, firstRow: index }));
 
   for (let position = 0; active.length > 0; position++) {
-    const rowInputs = createRowInputs(active, targetModel.embeddingTable, position);
+    const lastIdLists = listRows(active).map((rows) =>
+      rows.map(({ ids }) => ids.at(-1) ?? START_ID),
+    );
     const outputs = await targetModel.decoderStep.run({
       ...settings,
       ...memory,
-      ...cache,
-      ...rowInputs,
+      ...cache.createInputs(),
+      ...createStepInputs(targetModel.embeddingTable, lastIdLists, position),
     });
     advanceSearches(active, outputs);
-    cache = extractCache(outputs);
     const remaining = active.filter((entry) => !isSearchComplete(entry, position + 1));
     if (remaining.length < active.length) {
       memory = retainSentences(
@@ -109,5 +105,6 @@ export async function runBatchSearch(entries: BatchEntry[], options: BatchOption
       );
     }
     active = remaining;
+    cache.appendPosition(outputs.cacheEntries.data as Float32Array, listParentRows(active));
   }
 }

@@ -1,23 +1,11 @@
 import type { Tensor } from 'onnxruntime-node';
 import { createTensor } from '../../onnx/session';
-import {
-  CACHE_HEAD_COUNT,
-  CONTROL_BIT_COUNT,
-  DECODER_LAYER_COUNT,
-  EMBEDDING_WIDTH,
-  HEAD_WIDTH,
-  MASKED_SCORE,
-  PADDING_ID,
-} from '../modelDimensions';
+import { CONTROL_BIT_COUNT, EMBEDDING_WIDTH, MASKED_SCORE, PADDING_ID } from '../modelDimensions';
 import { dequantizeRow, type StoredTensor } from '../weights/storedTensor';
 
 export type Tensors = Record<string, Tensor>;
 
 const FORMAL_ADDRESS_BIT = 2;
-const CACHE_NAMES = Array.from({ length: DECODER_LAYER_COUNT }).flatMap((_value, layerIndex) => [
-  `keys${layerIndex}`,
-  `values${layerIndex}`,
-]);
 
 /** All lists in `idLists` have the same length. */
 function lookUpTokenRows(embeddingTable: StoredTensor, idLists: number[][]): Tensor {
@@ -46,14 +34,12 @@ export function createEncoderInputs(embeddingTable: StoredTensor, idLists: numbe
 export function createStepInputs(
   embeddingTable: StoredTensor,
   lastIdLists: number[][],
-  parentRows: number[],
   position: number,
 ): Tensors {
-  const positions = new BigInt64Array(parentRows.length).fill(BigInt(position));
+  const positions = new BigInt64Array(lastIdLists.flat().length).fill(BigInt(position));
   return {
     tokenRows: lookUpTokenRows(embeddingTable, lastIdLists),
-    positions: createTensor(positions, [parentRows.length, 1]),
-    parentRows: createTensor(Int32Array.from(parentRows)),
+    positions: createTensor(positions, [positions.length, 1]),
   };
 }
 
@@ -61,18 +47,6 @@ export function createControlBits(isFormal: boolean): Tensor {
   const bits = new Float32Array(CONTROL_BIT_COUNT);
   bits[FORMAL_ADDRESS_BIT] = Number(isFormal);
   return createTensor(bits, [1, CONTROL_BIT_COUNT]);
-}
-
-export function createEmptyCache(sentenceCount: number): Tensors {
-  const empty = createTensor(new Float32Array(), [sentenceCount, CACHE_HEAD_COUNT, 0, HEAD_WIDTH]);
-  return Object.fromEntries(CACHE_NAMES.map((name) => [`past.${name}`, empty]));
-}
-
-/** Turns one decoder step's outputs into the next step's cache inputs. */
-export function extractCache(stepOutputs: Tensors): Tensors {
-  return Object.fromEntries(
-    CACHE_NAMES.map((name) => [`past.${name}`, stepOutputs[`present.${name}`]]),
-  );
 }
 
 /** Keeps the slices at the ascending `indices` of each tensor's first axis, compacting in place. */
