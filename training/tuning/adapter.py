@@ -1,8 +1,10 @@
 """Low-rank factors for each stack. A stack is one language's encoder or decoder."""
 
+from pathlib import Path
 from typing import NamedTuple
 
 import torch
+from safetensors.torch import load_file
 from torch import Tensor
 
 from tuning.data import Direction
@@ -41,6 +43,18 @@ def create_adapter(model: BaseModel) -> Adapter:
         }
         for language, rank in RANKS.items()
         for role, prefix in LAYER_PREFIXES.items()
+    }
+
+
+def load_adapter(model: BaseModel, path: Path) -> Adapter:
+    """Read an exported adapter, in the tensor order of `create_adapter`."""
+    tensors = {name: tensor.float() for name, tensor in load_file(path).items()}
+    return {
+        stack_name: {
+            name: Factors(tensors[f"{stack_name}.{name}.down"], tensors[f"{stack_name}.{name}.up"])
+            for name in stack
+        }
+        for stack_name, stack in create_adapter(model).items()
     }
 
 

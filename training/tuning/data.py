@@ -7,13 +7,14 @@ from collections.abc import Iterable
 from pathlib import Path
 from typing import NamedTuple
 
+from tuning.paths import CONTENT_DIRECTORY, DATA_DIRECTORY
 from tuning.tokenizer import normalize_text
 
 # One row in this many is held out. Terms and words are never held out.
-VALIDATION_MODULI = {"corpus": 64, "general": 32}
+VALIDATION_MODULI = {"corpus": 64, "spontaneous": 32, "general": 32}
 NON_WORD = re.compile(r"\W+")
 
-# Column name to text. A column such as `zh-kk` overrides the target for that direction.
+# Column name to text.
 type Row = dict[str, str]
 
 
@@ -52,13 +53,21 @@ def read_rows(paths: Iterable[Path]) -> list[Row]:
     return rows
 
 
-def read_datasets(content_directory: Path, general_path: Path) -> dict[str, list[Row]]:
+def read_datasets() -> dict[str, list[Row]]:
     return {
-        "corpus": read_rows(content_directory.glob("corpus/*.tsv")),
-        "glossary": read_rows([content_directory / "glossary.tsv"]),
-        "words": read_rows(content_directory.glob("words/*.tsv")),
-        "general": read_rows([general_path]),
+        "corpus": read_rows(
+            [*CONTENT_DIRECTORY.glob("corpus/*.tsv"), *DATA_DIRECTORY.glob("conversation/*.tsv")]
+        ),
+        "glossary": read_rows([CONTENT_DIRECTORY / "glossary.tsv"]),
+        "words": read_rows(CONTENT_DIRECTORY.glob("words/*.tsv")),
+        "spontaneous": read_rows(DATA_DIRECTORY.glob("spontaneous/*.tsv")),
+        "general": read_rows(DATA_DIRECTORY.glob("general/*.tsv")),
     }
+
+
+def is_used_for_direction(dataset: str, direction: Direction) -> bool:
+    """Spontaneous Kazakh has fillers and Russian words, which the model must not produce."""
+    return dataset != "spontaneous" or direction.source == "kk"
 
 
 def read_evaluation_texts(evaluation_path: Path) -> list[str]:
@@ -73,7 +82,7 @@ def create_pairs(rows: list[Row], direction: Direction) -> list[Pair]:
     pairs = (
         Pair(
             normalize_text(row.get(source, ""), source),
-            normalize_text(row.get(str(direction), row.get(target, "")), target),
+            normalize_text(row.get(target, ""), target),
         )
         for row in rows
     )

@@ -6,19 +6,18 @@ from pathlib import Path
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
 CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "content"
+DATA_DIRECTORY = REPOSITORY_DIRECTORY / "training/data"
 EVALUATION_PATH = REPOSITORY_DIRECTORY / "server/evaluation/sentences.tsv"
 ADAPTER_PATH = REPOSITORY_DIRECTORY / "server/adapter/translation.safetensors"
 # The environment variable is the server's: absolute, or relative to server/.
 MODEL_DIRECTORY = (
     REPOSITORY_DIRECTORY / "server" / os.environ.get("MODEL_DIRECTORY", "models") / "translation"
 )
-GENERAL_PATH = REPOSITORY_DIRECTORY / "training/runs/general.tsv"
 RUN_DIRECTORY = REPOSITORY_DIRECTORY / "training/runs/main"
 
 
-def add_input_options(parser: ArgumentParser) -> None:
+def add_model_option(parser: ArgumentParser) -> None:
     parser.add_argument("--model-directory", type=Path, default=MODEL_DIRECTORY)
-    parser.add_argument("--general-path", type=Path, default=GENERAL_PATH)
 
 
 def add_run_option(parser: ArgumentParser) -> None:

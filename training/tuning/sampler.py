@@ -7,16 +7,25 @@ from dataclasses import dataclass
 
 import torch
 
-from tuning.data import DIRECTIONS, Direction, Pair, Row, create_pairs, is_validation_row
+from tuning.data import (
+    DIRECTIONS,
+    Direction,
+    Pair,
+    Row,
+    create_pairs,
+    is_used_for_direction,
+    is_validation_row,
+)
 from tuning.model import LANGUAGES
 from tuning.overlap import OverlapIndex
 
-DIRECTION_WEIGHTS = {"zh-kk": 40, "kk-zh": 36, "ru-kk": 6, "kk-ru": 6, "en-kk": 6, "kk-en": 6}
-PAIRS_PER_BATCH = {"corpus": 16, "glossary": 3, "words": 1, "general": 4}
+DIRECTION_WEIGHTS = {"zh-kk": 37, "kk-zh": 39, "ru-kk": 6, "kk-ru": 6, "en-kk": 6, "kk-en": 6}
+PAIRS_PER_BATCH = {"corpus": 20, "glossary": 2, "words": 1, "spontaneous": 2, "general": 4}
 # A pair's sampling weight is (1 + times seen) to this power, so added rows catch up.
 SEEN_COUNT_EXPONENT = -4.0
 INFORMAL_TYPING_PROBABILITY = 0.15
-FINAL_PUNCTUATION = re.compile(r"[.!。！]$")
+# Final full stops, and commas that are not inside a number.
+OPTIONAL_PUNCTUATION = re.compile(r"[.!。！]$|，|,(?= )")
 
 
 @dataclass(frozen=True)
@@ -35,7 +44,7 @@ def select_training_rows(
             for row in rows
             if not is_validation_row(dataset, row)
             and not any(
-                evaluation_index.has_near_duplicate(row[language]) for language in LANGUAGES
+                evaluation_index.has_near_duplicate(row.get(language, "")) for language in LANGUAGES
             )
         ]
         for dataset, rows in datasets.items()
@@ -43,8 +52,8 @@ def select_training_rows(
 
 
 def imitate_informal_typing(pair: Pair) -> Pair:
-    """Drop the source's initial capital and final full stop. Abbreviations keep their case."""
-    source = FINAL_PUNCTUATION.sub("", pair.source)
+    """Drop the source's initial capital, commas and full stop. Abbreviations keep their case."""
+    source = OPTIONAL_PUNCTUATION.sub("", pair.source)
     if source[1:2].islower():
         source = source[0].lower() + source[1:]
     return Pair(source, pair.target)
@@ -58,6 +67,7 @@ class Sampler:
             (direction, dataset): create_pairs(datasets.get(dataset, []), direction)
             for direction in DIRECTIONS.values()
             for dataset in PAIRS_PER_BATCH
+            if is_used_for_direction(dataset, direction)
         }
 
     def sample_batch(self) -> Batch:
@@ -66,7 +76,7 @@ class Sampler:
         pairs = [
             imitate_informal_typing(pair) if random.random() < INFORMAL_TYPING_PROBABILITY else pair
             for dataset, pair_count in PAIRS_PER_BATCH.items()
-            for pair in self._sample_pairs(self._pools[direction, dataset], pair_count)
+            for pair in self._sample_pairs(self._pools.get((direction, dataset), []), pair_count)
         ]
         return Batch(direction, pairs)
 

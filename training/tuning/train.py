@@ -12,7 +12,7 @@ from pathlib import Path
 
 import torch
 
-from tuning.adapter import create_adapter
+from tuning.adapter import create_adapter, load_adapter
 from tuning.checkpoint import (
     CHECKPOINT_NAME,
     Checkpoint,
@@ -24,13 +24,13 @@ from tuning.data import read_datasets, read_evaluation_texts
 from tuning.export import export_adapter
 from tuning.model import BaseModel, load_base_model, quantize_model
 from tuning.overlap import OverlapIndex
-from tuning.paths import CONTENT_DIRECTORY, EVALUATION_PATH, add_input_options, add_run_option
+from tuning.paths import EVALUATION_PATH, add_model_option, add_run_option
 from tuning.sampler import Sampler, select_training_rows
 from tuning.workers import StepResult, WorkerPool
 
 SNAPSHOT_NAME = "translation.safetensors"
 CHECKPOINT_INTERVAL_SECONDS = 180
-DECAY_SHARE = 0.4
+DECAY_SHARE = 0.6
 
 logger = logging.getLogger(__name__)
 
@@ -38,7 +38,7 @@ logger = logging.getLogger(__name__)
 @dataclass(frozen=True)
 class Options:
     model_directory: Path
-    general_path: Path
+    initial_adapter: Path | None
     run_directory: Path
     budget_minutes: float
     peak_learning_rate: float
@@ -50,13 +50,16 @@ def compute_learning_rate(peak_learning_rate: float, elapsed_share: float) -> fl
     return peak_learning_rate * max(0, min(1, (1 - elapsed_share) / DECAY_SHARE))
 
 
-def load_or_create_checkpoint(model: BaseModel, run_directory: Path) -> Checkpoint:
+def load_or_create_checkpoint(
+    model: BaseModel, run_directory: Path, initial_adapter: Path | None = None
+) -> Checkpoint:
     if (run_directory / CHECKPOINT_NAME).exists():
         return load_checkpoint(run_directory)
     run_directory.mkdir(parents=True, exist_ok=True)
     progress = Progress(elapsed_seconds=0, cpu_seconds=0, step_count=0, example_counts=Counter())
+    adapter = load_adapter(model, initial_adapter) if initial_adapter else create_adapter(model)
     return Checkpoint(
-        adapter=create_adapter(model), optimizer_states={}, progress=progress, seen_counts=Counter()
+        adapter=adapter, optimizer_states={}, progress=progress, seen_counts=Counter()
     )
 
 
@@ -64,7 +67,9 @@ class Trainer:
     def __init__(self, options: Options) -> None:
         model = quantize_model(load_base_model(options.model_directory))
         self._options = options
-        self._checkpoint = load_or_create_checkpoint(model, options.run_directory)
+        self._checkpoint = load_or_create_checkpoint(
+            model, options.run_directory, options.initial_adapter
+        )
         self._progress = self._checkpoint["progress"]
         self._pool = WorkerPool(
             model, self._checkpoint["adapter"], self._checkpoint["optimizer_states"]
@@ -72,7 +77,7 @@ class Trainer:
         self._start_time = time.monotonic() - self._progress["elapsed_seconds"]
         self._stop_event = threading.Event()
         self._evaluation_index = OverlapIndex(read_evaluation_texts(EVALUATION_PATH))
-        self._datasets = read_datasets(CONTENT_DIRECTORY, options.general_path)
+        self._datasets = read_datasets()
         self._sampler = self._create_sampler()
 
     def run_training(self) -> None:
@@ -124,7 +129,7 @@ class Trainer:
         export_adapter(self._checkpoint["adapter"], self._options.run_directory / SNAPSHOT_NAME)
 
     def _reload_datasets(self) -> None:
-        datasets = read_datasets(CONTENT_DIRECTORY, self._options.general_path)
+        datasets = read_datasets()
         if datasets != self._datasets:
             self._datasets = datasets
             self._sampler = self._create_sampler()
@@ -145,8 +150,9 @@ def format_progress(progress: Progress) -> str:
 
 def main() -> None:
     parser = ArgumentParser(description=__doc__)
-    add_input_options(parser)
+    add_model_option(parser)
     add_run_option(parser)
+    parser.add_argument("--initial-adapter", type=Path, help="an exported adapter to start from")
     parser.add_argument("--budget-minutes", type=float, default=240)
     parser.add_argument("--peak-learning-rate", type=float, default=0.001)
     parser.add_argument("--worker-count", type=int, default=4)

@@ -14,12 +14,13 @@ from tuning.data import (
     Pair,
     create_pairs,
     hash_row,
+    is_used_for_direction,
     is_validation_row,
     read_datasets,
 )
 from tuning.model import load_base_model
 from tuning.network import Network
-from tuning.paths import CONTENT_DIRECTORY, add_input_options, add_run_option
+from tuning.paths import add_model_option, add_run_option
 from tuning.search import translate_texts
 
 
@@ -35,7 +36,7 @@ def measure_pairs(network: Network, pairs: list[Pair]) -> str:
 
 def main() -> None:
     parser = ArgumentParser(description=__doc__)
-    add_input_options(parser)
+    add_model_option(parser)
     add_run_option(parser)
     parser.add_argument("--scales", type=float, nargs="+", default=[0, 1], help="0 is untuned")
     parser.add_argument("--directions", nargs="+", choices=DIRECTIONS, default=list(DIRECTIONS))
@@ -44,16 +45,18 @@ def main() -> None:
     torch.set_num_threads(1)
     model = load_base_model(options.model_directory)
     adapter = load_checkpoint(options.run_directory)["adapter"]
-    datasets = read_datasets(CONTENT_DIRECTORY, options.general_path)
+    datasets = read_datasets()
     for name, dataset, scale in itertools.product(
         options.directions, VALIDATION_MODULI, options.scales
     ):
+        if not is_used_for_direction(dataset, DIRECTIONS[name]):
+            continue
         rows = sorted(
             (row for row in datasets[dataset] if is_validation_row(dataset, row)), key=hash_row
         )
         pairs = create_pairs(rows, DIRECTIONS[name])[: options.pair_count]
         network = Network(model, DIRECTIONS[name], scale_adapter(adapter, scale))
-        print(f"{name} {dataset:<7} scale={scale:.2f} {measure_pairs(network, pairs)}", flush=True)
+        print(f"{name} {dataset:<11} scale={scale:.2f} {measure_pairs(network, pairs)}", flush=True)
 
 
 if __name__ == "__main__":
