@@ -5,9 +5,13 @@ import { ServiceError } from '../serviceError';
 /** The deadline precedes the app's timeout by this much, so that the app receives the 503. */
 const RESPONSE_MARGIN_MS = 1000;
 
+interface TaskOptions extends Pick<TaskContext, 'estimatedMs' | 'isBackground'> {
+  clientTimeoutMs: number;
+}
+
 export function createTaskContext(
   response: Response,
-  { clientTimeoutMs, estimatedMs }: { clientTimeoutMs: number; estimatedMs: number },
+  { clientTimeoutMs, ...scheduling }: TaskOptions,
 ): TaskContext {
   const controller = new AbortController();
   const timeoutMs = clientTimeoutMs - RESPONSE_MARGIN_MS;
@@ -22,5 +26,5 @@ export function createTaskContext(
   if (response.closed) handleClose();
   else response.once('close', handleClose);
 
-  return { signal: controller.signal, deadline: Date.now() + timeoutMs, estimatedMs };
+  return { signal: controller.signal, deadline: Date.now() + timeoutMs, ...scheduling };
 }

@@ -17,6 +17,7 @@ export function createTranslationRouter(
     const context = createTaskContext(response, {
       clientTimeoutMs: TRANSLATE_TIMEOUT_MS,
       estimatedMs: body.text.length * ESTIMATED_MS_PER_CHARACTER[script],
+      isBackground: body.isBackground,
     });
     response.json(await createService(context).translateText(body, context.signal));
   });

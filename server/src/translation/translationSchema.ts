@@ -10,6 +10,10 @@ export const translateRequestSchema = z
     target: z.enum(LANGUAGES),
     text: createRequiredTextSchema(MAX_TEXT_LENGTH),
     wantPinyin: z.boolean().default(false),
+    isBackground: z
+      .boolean()
+      .optional()
+      .describe('No user waits for the result. A busy server delays or refuses it first.'),
   })
   .meta({ id: 'TranslateRequest' });
 

@@ -187,6 +187,13 @@ describe('from done', () => {
     expect(entries).toMatchObject([{ sourceText: 'abc', resultText: 'cba' }]);
   });
 
+  test('only the back-translation is a background request', async () => {
+    const { controller, api } = createController();
+    await controller.submitText(REQUEST, 'abc');
+    const flags = api.translateText.mock.calls.map(([body]) => body.isBackground);
+    expect(flags).toEqual([undefined, true]);
+  });
+
   test('a failed back-translation leaves the turn done', async () => {
     const { controller, getTurns } = createController();
     await controller.submitText(REQUEST, 'LIAF');

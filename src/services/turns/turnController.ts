@@ -199,7 +199,12 @@ export class TurnController {
     translation: Translation,
   ): Promise<void> {
     if (countCodePoints(translation.text) > MAX_TEXT_LENGTH) return;
-    const body = { ...swapLanguages(attempt.request), text: translation.text, wantPinyin: false };
+    const body = {
+      ...swapLanguages(attempt.request),
+      text: translation.text,
+      wantPinyin: false,
+      isBackground: true,
+    };
     const response = await this.services.api.translateText(body, attempt.signal);
     if (!response.isOk) return;
     const backTranslation = response.value.text;

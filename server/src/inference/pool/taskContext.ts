@@ -6,4 +6,6 @@ export interface TaskContext {
   deadline: number;
   /** Approximate worker time of the whole request, which decides priority and admission. */
   estimatedMs: number;
+  /** No user waits for the result, so the request yields to others and is refused first. */
+  isBackground?: boolean;
 }

@@ -3,6 +3,10 @@ import type { TaskContext } from './taskContext';
 
 /** A request yields to later, shorter ones for this multiple of its own estimated duration. */
 const YIELD_FACTOR = 4;
+/** A background request also yields for this long. */
+const BACKGROUND_DELAY_MS = 10_000;
+/** A background request is admitted only while the queue is at most this full. */
+const BACKGROUND_SHARE = 0.25;
 /** A queue that is this far behind its estimates, as on a slow machine, admits no new request. */
 const MAX_OVERDUE_MS = 5000;
 
@@ -44,7 +48,8 @@ export class TaskQueue<Entry extends { context: TaskContext }> {
   }
 
   private hasCapacity(context: TaskContext, runningEntries: Entry[]): boolean {
-    if (this.entries.length >= this.maxLength) return false;
+    const maxLength = this.maxLength * (context.isBackground ? BACKGROUND_SHARE : 1);
+    if (this.entries.length >= maxLength) return false;
     const [nextEntry] = this.entries;
     if (nextEntry && Date.now() > this.getDueTime(nextEntry.context) + MAX_OVERDUE_MS) return false;
     const backlogMs = [...runningEntries, ...this.entries]
@@ -56,6 +61,8 @@ export class TaskQueue<Entry extends { context: TaskContext }> {
 
   /** Counted from admission to this queue, so time spent in another engine gives no priority. */
   private getDueTime(context: TaskContext): number {
-    return (this.admissionTimes.get(context) ?? Date.now()) + YIELD_FACTOR * context.estimatedMs;
+    const delayMs =
+      YIELD_FACTOR * context.estimatedMs + (context.isBackground ? BACKGROUND_DELAY_MS : 0);
+    return (this.admissionTimes.get(context) ?? Date.now()) + delayMs;
   }
 }

@@ -34,6 +34,16 @@ it('returns a longer request first once it has waited several times its duration
   expect(queue.shift()).toBe(longerEntry);
 });
 
+it('returns a request before an earlier background one', () => {
+  const entries = [createEntry({ isBackground: true }), createEntry({ estimatedMs: 1000 })];
+  expect(createQueue(entries).shift()).toBe(entries[1]);
+});
+
+it('refuses a background request while the queue still has room for others', () => {
+  const queue = createQueue([createEntry(), createEntry()]);
+  expect(() => queue.push(createEntry({ isBackground: true }), [])).toThrow('queue is full');
+});
+
 it('refuses a long request that the backlog would delay beyond its deadline', () => {
   const queue = createQueue([createEntry(LONG_REQUEST)]);
   const runningEntry = createEntry(LONG_REQUEST);
