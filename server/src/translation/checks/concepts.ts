@@ -75,7 +75,7 @@ const MORE_THAN = defineConcept(
 );
 // prettier-ignore
 const LESS_THAN = defineConcept(
-  ['~[дтн][ае]н (?:аз|кем|төмен|кіші)', '(?<![可所])以下|[低小少]于', '(?:less|lower|fewer) than|below', 'ниже|меньше|(?<!не )менее|младше'],
+  ['~[дтн][ае]н (?:аз|кем|төмен|кіші)|\\d-[дтн][ае]н (?:түс|төменде)~', '(?<![可所])以下|[低小少]于', '(?:less|lower|fewer) than|below', 'ниже|меньше|(?<!не )менее|младше'],
   ['аз~|кем~|төмен~|кіші~|дейін~|толма~|жетпе~|арзан~', '[下低小少内]|不[到满足]|便宜', 'less|under|within|~er', '~мень~|до|дешевле'],
 );
 // prettier-ignore
@@ -113,6 +113,11 @@ const NEGATIVE_RESULT = defineConcept(
   ['теріс (?:нәтиже|шық)~|нәтиже~ теріс', '阴性', 'negative', 'отрицательн~'],
   ['теріс|негатив~', '[阴负]', 'bad', 'негатив~'],
 );
+// prettier-ignore
+const ALCOHOL = defineConcept(
+  ['арақ~|арағ~|алкоголь~|спиртті', '[喝饮戒忌滴沾]酒', 'alcohol', 'алкогол~|спиртн~'],
+  ['спирт~|ішімді~|шарап~|шараб~|сыра~|мас|маскүнем~|іш(?:кіш|іп ал)~', '[酒醉醇]|伏特加', 'alcohol~|dr[iu]nk~|drank|liquor|vodka|wine|beer|spirits?', 'спирт~|водк~|вин[оау]|пив~|пь~|пить|пей~|пил~|выпи~'],
+);
 // "Bad" or "hard" can paraphrase a plain negation, but not "do not".
 // prettier-ignore
 const PROHIBITION = defineConcept(
@@ -131,6 +136,7 @@ export const REQUIRED_CONCEPTS = [
   AFTER_MEAL,
   EVERY_OTHER_DAY,
   PROHIBITION,
+  ALCOHOL,
 ];
 
 /** These have too many paraphrases to be required, but one must not turn into the other. */

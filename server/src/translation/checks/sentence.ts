@@ -18,7 +18,9 @@ export function matchesPattern(
   return text.search(patterns[language]) >= 0;
 }
 
-/** Chinese often has no comma between a condition and its consequence, which starts with 就. */
+/** Chinese and English often have no comma between a condition and its consequence. */
+const CLAUSE_BOUNDARY = /[,;:](?!\d)|[，；：]|(?=就)|(?<=时|的话)(?=不要|不能|别)| (?=if |when )/;
+
 export function splitClauses({ text, language }: Sentence): Sentence[] {
-  return text.split(/[,;:](?!\d)|[，；：]|(?=就)/).map((clause) => ({ text: clause, language }));
+  return text.split(CLAUSE_BOUNDARY).map((clause) => ({ text: clause, language }));
 }
