@@ -44,7 +44,7 @@ export const account = {
     kk: 'Тым көп қателестіңіз. {{seconds}} секунд күтіңіз.',
   },
   pinSaved: { en: 'PIN saved', zh: '密码已保存', kk: 'Код сақталды' },
-  pinRemoved: { en: 'PIN removed', zh: '密码已关闭', kk: 'Код алынды' },
+  pinRemoved: { en: 'PIN removed', zh: '密码已关闭', kk: 'Код алып тасталды' },
   digitsEntered: {
     en: { one: '{{count}} digit entered', other: '{{count}} digits entered' },
     zh: '已输入 {{count}} 位',
@@ -61,8 +61,8 @@ export const account = {
   deleteAccount: { en: 'Delete account', zh: '注销账户', kk: 'Тіркелгіні өшіру' },
   deleteWarning: {
     en: 'Your history, photos, progress, settings and PIN are erased from this phone. The lessons stay. This cannot be undone.',
-    zh: '这部手机上的历史记录、照片、学习进度、设置和密码都会被清除，课程内容保留。此操作无法恢复。',
-    kk: 'Тарих, суреттер, оқу нәтижесі, баптау және құпия код осы телефоннан өшіріледі. Сабақтар қалады. Оны қайтару мүмкін емес.',
+    zh: '这部手机上的历史记录、照片、学习进度、设置和密码都会被清除，课程内容保留。此操作无法撤销。',
+    kk: 'Тарих, суреттер, оқу нәтижесі, баптау және құпия код осы телефоннан өшіріледі. Сабақтар қалады. Өшкен деректі қайтару мүмкін емес.',
   },
   confirmationWord: { en: 'delete', zh: '删除', kk: 'өшіру' },
   typeToConfirm: {
@@ -74,6 +74,6 @@ export const account = {
   eraseFailed: {
     en: 'Not everything could be erased. Try again.',
     zh: '未能全部清除，请重试。',
-    kk: 'Бәрі өшірілмеді. Қайталап көріңіз.',
+    kk: 'Кейбір дерек өшірілмеді. Қайталап көріңіз.',
   },
 } satisfies Catalogue;

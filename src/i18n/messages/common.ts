@@ -22,7 +22,7 @@ export const common = {
   removeFavourite: {
     en: 'Remove from favourites',
     zh: '取消收藏',
-    kk: 'Таңдаулылардан алу',
+    kk: 'Таңдаулылардан шығару',
     ru: 'Убрать из избранного',
   },
   loading: { en: 'Loading…', zh: '加载中…', kk: 'Жүктеліп жатыр…', ru: 'Загрузка…' },

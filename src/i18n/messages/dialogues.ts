@@ -20,7 +20,7 @@ export const dialogues = {
   directions: { en: 'Directions', zh: '问路', kk: 'Жол сұрау' },
   hotel: { en: 'Hotel', zh: '住宿', kk: 'Қонақүй' },
   bank: { en: 'Bank', zh: '银行', kk: 'Банк' },
-  business: { en: 'Business', zh: '谈生意', kk: 'Іскерлік' },
+  business: { en: 'Business', zh: '谈生意', kk: 'Келіссөз' },
   school: { en: 'School', zh: '学校', kk: 'Мектеп' },
   phone: { en: 'Phone call', zh: '打电话', kk: 'Телефон' },
   visiting: { en: 'Visiting', zh: '做客', kk: 'Қонақта' },

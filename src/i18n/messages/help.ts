@@ -9,7 +9,7 @@ export const help = {
     kk: 'Аудармаға сенуге бола ма?',
   },
   'answer-trust': {
-    en: 'Machine translation can be wrong, even without a warning. Check the line “Translated back” under the result, and ask the doctor to write down doses and amounts.',
+    en: 'Machine translation can be wrong, even without a warning. Check the back-translation under the result, and ask the doctor to write down doses and amounts.',
     zh: '机器翻译可能出错，即使没有出现警告。请查看译文下方的回译，并请医生把剂量和金额写下来。',
     kk: 'Ескерту шықпаса да, машиналық аударма қате болуы мүмкін. Нәтиженің астындағы кері аударманы оқыңыз, дәрі мөлшері мен соманы дәрігерге жаздырып алыңыз.',
   },
@@ -46,17 +46,17 @@ export const help = {
   'question-offline': {
     en: 'What works without internet?',
     zh: '没有网络时能用什么？',
-    kk: 'Интернетсіз не істейді?',
+    kk: 'Интернетсіз не жұмыс істейді?',
   },
   'answer-offline': {
     en: 'All lessons, the ready-made phrases, History and conversion between the two Kazakh scripts. Speech, photos and other translations need internet.',
     zh: '全部课程、常用语、历史记录和两种哈萨克文字的互转。语音、拍照和其他翻译需要联网。',
-    kk: 'Барлық сабақ, дайын сөйлемдер, тарих және екі қазақ жазуын бір-біріне айналдыру. Дауыс, сурет және басқа аударма үшін интернет керек.',
+    kk: 'Барлық сабақ, дайын сөйлемдер, тарих және төте жазу мен кириллді өзара ауыстыру. Дауыс, сурет және басқа аударма үшін интернет керек.',
   },
   'question-photo': {
     en: 'How do I photograph a report?',
     zh: '怎样拍化验单？',
-    kk: 'Талдау қағазын қалай түсіремін?',
+    kk: 'Талдау қағазын қалай суретке түсіремін?',
   },
   'answer-photo': {
     en: 'Lay it flat in good light and fill the picture with the whole table. Tap any row of the result to compare it with the photo.',

@@ -48,7 +48,7 @@ export const learn = {
     zh: '每天学满 {{count}} 个词即可打卡。',
     kk: 'Бір күнде {{count}} сөз оқысаңыз, сол күн белгіленеді.',
   },
-  repeat: { en: 'Repeat ×{{count}}', zh: '跟读 {{count}} 遍', kk: '{{count}} рет тыңдау' },
+  repeat: { en: 'Repeat ×{{count}}', zh: '重复 {{count}} 遍', kk: '{{count}} рет тыңдау' },
   playKazakh: { en: 'Play in Kazakh', zh: '播放哈萨克语', kk: 'Қазақша тыңдау' },
   playChinese: { en: 'Play in Chinese', zh: '播放汉语', kk: 'Қытайша тыңдау' },
   playWord: { en: 'Play {{word}}', zh: '播放 {{word}}', kk: 'Тыңдау: {{word}}' },

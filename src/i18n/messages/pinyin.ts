@@ -41,7 +41,7 @@ export const pinyin = {
   blending: { en: 'Blending', zh: '拼读', kk: 'Буын құрау' },
   blendingCaption: { en: 'Part by part', zh: '先分后合', kk: 'Дыбыстан буынға' },
   'part-initial': { en: 'Initial', zh: '声母', kk: 'Басы' },
-  'part-medial': { en: 'Medial', zh: '介母', kk: 'Орта' },
+  'part-medial': { en: 'Medial', zh: '介母', kk: 'Ортасы' },
   'part-final': { en: 'Final', zh: '韵母', kk: 'Соңы' },
   'part-tone': { en: 'Tone', zh: '声调', kk: 'Тон' },
   noMedial: { en: 'None', zh: '无', kk: 'Жоқ' },

@@ -57,5 +57,5 @@ export const words = {
   restart: { en: 'Start over', zh: '再背一遍', kk: 'Қайта бастау' },
   kazakhFirst: { en: 'Kazakh first', zh: '先看哈语', kk: 'Қазақша' },
   chineseFirst: { en: 'Chinese first', zh: '先看汉语', kk: 'Қытайша' },
-  autoPlay: { en: 'Auto-play', zh: '自动播放', kk: 'Автоойнату' },
+  autoPlay: { en: 'Auto-play', zh: '自动播放', kk: 'Автоойнату', kkArab: 'اۆتو ويناتۋ' },
 } satisfies Catalogue;
