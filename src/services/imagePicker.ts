@@ -5,6 +5,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
@@ -64,7 +65,13 @@ export function createExpoImagePicker(files: FileStore): ImagePicker {
     requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
     async pickImage(source) {
       const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-      return convertResult(await launchPicker({ mediaTypes: 'images', quality: 1 }));
+      const result = await launchPicker({
+        mediaTypes: 'images',
+        quality: 1,
+        // iOS then converts 10-bit HEIC, such as an HDR screenshot, which the manipulator rejects.
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      });
+      return convertResult(result);
     },
     async recoverImage() {
       const result = await getPendingResultAsync();

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
-import { WakeLock } from '@/components/lessons/WakeLock';
+import { KeepAwake } from '@/components/KeepAwake';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -90,7 +90,7 @@ function DialogueView({ dialogue: { scene, lines } }: { dialogue: Dialogue }): R
           />
         ))}
       </ScrollView>
-      {isPlayingSequence && <WakeLock />}
+      {isPlayingSequence && <KeepAwake />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { usePlayback } from '@/components/audio/usePlayback';
-import { WakeLock } from '@/components/lessons/WakeLock';
+import { KeepAwake } from '@/components/KeepAwake';
 import type { Sound } from '@/services/audio/sounds';
 
 interface AutoPlayerProps {
@@ -27,5 +27,5 @@ export function AutoPlayer(props: AutoPlayerProps): ReactNode {
       isMounted = false;
     };
   }, [playSounds, getSounds, onFinish, onInterrupt]);
-  return <WakeLock />;
+  return <KeepAwake />;
 }

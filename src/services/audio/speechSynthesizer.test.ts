@@ -31,7 +31,22 @@ function speakText(text: string, signal = new AbortController().signal) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  speech.speak.mockReset();
+  speech.speak.mockReset().mockImplementation((_, options) => options?.onDone?.());
+});
+
+test('queries the voices on Android only after the engine has started', async () => {
+  await jest.isolateModulesAsync(async () => {
+    jest.replaceProperty(jest.requireActual('react-native').Platform, 'OS', 'android');
+    const { speak, getAvailableVoicesAsync } = jest.requireMock('expo-speech');
+    speak.mockReset();
+    getAvailableVoicesAsync.mockReset().mockResolvedValue([]);
+    const voices = jest.requireActual('./speechSynthesizer').expoSpeechSynthesizer.listVoices();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(getAvailableVoicesAsync).not.toHaveBeenCalled();
+    speak.mock.calls[0][1].onStart();
+    await voices;
+    expect(getAvailableVoicesAsync).toHaveBeenCalled();
+  });
 });
 
 test('lists mainland Mandarin first and no Cantonese', async () => {
@@ -50,12 +65,12 @@ test('lists no voices when the device never answers', async () => {
 });
 
 test('speaks sentence by sentence without splitting a decimal', async () => {
-  speech.speak.mockImplementation((_, options) => options?.onDone?.());
   await speakText('每次0.5克。饭后吃');
   expect(speech.speak.mock.calls.map(([text]) => text)).toEqual(['每次0.5克。', '饭后吃']);
 });
 
 test('fails when the voice never starts', async () => {
+  speech.speak.mockReset();
   const assertion = expect(speakText('你好')).rejects.toThrow('did not start');
   await jest.runAllTimersAsync();
   await assertion;

@@ -46,6 +46,30 @@ function scoreVoice(voice: Speech.Voice): number {
   return (MAIN_REGION.test(voice.language) ? 2 : 0) + (isEnhanced ? 1 : 0);
 }
 
+let engineStart: Promise<void> | undefined;
+
+/**
+ * Starts Android's speech engine with a silent utterance. If a voice query starts it instead, a
+ * voice with a non-standard locale throws outside any promise and ends the app.
+ */
+function startAndroidEngine(): Promise<void> {
+  engineStart ??= new Promise((resolve) => {
+    const timer = setTimeout(resolve, START_TIMEOUT_MS);
+    const handleEvent = (): void => {
+      clearTimeout(timer);
+      resolve();
+    };
+    Speech.speak(' ', {
+      volume: 0,
+      onStart: handleEvent,
+      onDone: handleEvent,
+      onStopped: handleEvent,
+      onError: handleEvent,
+    });
+  });
+  return engineStart;
+}
+
 // Android never answers when no speech engine is installed.
 function queryDeviceVoices(): Promise<Speech.Voice[]> {
   return new Promise((resolve, reject) => {
@@ -57,6 +81,7 @@ function queryDeviceVoices(): Promise<Speech.Voice[]> {
 }
 
 async function listVoices(): Promise<Voice[]> {
+  if (Platform.OS === 'android') await startAndroidEngine();
   return (await queryDeviceVoices())
     .filter((voice) => !UNSUITABLE_VOICE_ID.test(voice.identifier))
     .sort((first, second) => scoreVoice(second) - scoreVoice(first))

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { LessonHeader } from '@/components/lessons/LessonHeader';
 import { Pager } from '@/components/lessons/Pager';
-import { WakeLock } from '@/components/lessons/WakeLock';
+import { KeepAwake } from '@/components/KeepAwake';
 import { Screen } from '@/components/Screen';
 import { loadTextbook } from '@/content/pinyinLessons';
 import { useI18n } from '@/i18n/useI18n';
@@ -57,7 +57,7 @@ export function TextbookPageScreen(): ReactNode {
       footer={footer}
     >
       <PageView key={pageNumber} page={page} steps={steps} playback={playback} />
-      {isReading && <WakeLock />}
+      {isReading && <KeepAwake />}
     </Screen>
   );
 }
