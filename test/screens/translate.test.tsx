@@ -148,6 +148,13 @@ describe('typed text', () => {
 });
 
 describe('languages', () => {
+  test('text in the target language is translated the other way', async () => {
+    await renderWithProviders();
+    await translateText('请空腹');
+    expect(getHistory()).toMatchObject([{ sourceLang: 'zh', targetLang: 'kk-Cyrl' }]);
+    expect(screen.getByText('腹空请')).toBeOnTheScreen();
+  });
+
   test('swapping moves the result into the box', async () => {
     await renderWithResult();
     await translateText('Hello');
@@ -179,6 +186,35 @@ describe('languages', () => {
     await pressControl(/^Translate to/);
     await pressControl('Русский');
     expect(getHistory().map((entry) => entry.targetLang)).toEqual(['zh', 'ru']);
+  });
+});
+
+describe('the source bubble', () => {
+  const longText = 'My head has been aching since yesterday evening';
+
+  test('does not repeat a long text that the box holds', async () => {
+    await renderWithResult();
+    await translateText(longText);
+    expect(screen.queryByText(longText)).toBeNull();
+  });
+
+  test('shows a long text once the box is cleared', async () => {
+    await renderWithResult();
+    await translateText(longText);
+    await pressControl('Clear');
+    expect(screen.getByText(longText)).toBeOnTheScreen();
+  });
+
+  test('highlights the numbers of a long text', async () => {
+    await renderWithResult();
+    await translateText(`${longText}, and my fever is 39`);
+    expect(screen.getByText('39')).toHaveStyle({ textDecorationLine: 'underline' });
+  });
+
+  test('does not underline a Chinese numeral', async () => {
+    await renderWithProviders();
+    await translateText('每天二次');
+    expect(screen.getByText('二')).not.toHaveStyle({ textDecorationLine: 'underline' });
   });
 });
 

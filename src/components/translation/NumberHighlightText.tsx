@@ -17,11 +17,13 @@ interface NumberHighlightTextProps extends AppTextProps {
 export function NumberHighlightText({ text, ...textProps }: NumberHighlightTextProps): ReactNode {
   const styles = useStyles();
   const displayedText = textProps.language === 'kk-Arab' ? isolateLeftToRight(text) : text;
+  // An underline would make 一 read as 二, and 二 as 三.
+  const numberStyle = [styles.number, textProps.language !== 'zh' && styles.underlined];
   return (
     <AppText {...textProps}>
       {splitAtNumbers(displayedText, textProps.language).map((span, index) =>
         span.isNumber ? (
-          <Text key={index} style={styles.number}>
+          <Text key={index} style={numberStyle}>
             {span.text}
           </Text>
         ) : (
@@ -33,9 +35,6 @@ export function NumberHighlightText({ text, ...textProps }: NumberHighlightTextP
 }
 
 const useStyles = createStyleHook((colors) => ({
-  number: {
-    color: colors.warning,
-    backgroundColor: colors.warningTint,
-    textDecorationLine: 'underline',
-  },
+  number: { color: colors.warning, backgroundColor: colors.warningTint },
+  underlined: { textDecorationLine: 'underline' },
 }));

@@ -27,6 +27,8 @@ const MAX_INPUT_WINDOW_SHARE = 0.14;
 
 interface ComposerProps {
   language: Language;
+  /** The source text of the result on the screen. */
+  translatedText: string | undefined;
   isRecording: boolean;
   onSubmit: () => void;
   onStartRecording: () => void;
@@ -36,6 +38,7 @@ interface ComposerProps {
 /** The text box, which turns into the recording panel around the same microphone button. */
 export function Composer({
   language,
+  translatedText,
   isRecording,
   onSubmit,
   onStartRecording,
@@ -43,6 +46,7 @@ export function Composer({
 }: ComposerProps): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
+  const isTranslated = useStore(translateDraftStore, ({ text }) => text.trim() === translatedText);
   return (
     <Card style={[styles.card, isRecording && styles.recordingCard]}>
       {isRecording ? (
@@ -51,10 +55,12 @@ export function Composer({
           <LevelMeter />
         </View>
       ) : (
-        <DraftInput language={language} />
+        <DraftInput language={language} isTranslated={isTranslated} />
       )}
       <Row>
-        <Row style={layoutStyles.fill}>{!isRecording && <DraftActions onSubmit={onSubmit} />}</Row>
+        <Row style={layoutStyles.fill}>
+          {!isRecording && <DraftActions isTranslated={isTranslated} onSubmit={onSubmit} />}
+        </Row>
         <MicrophoneButton isRecording={isRecording} onStart={onStartRecording} />
         {isRecording && (
           <View style={styles.trailing}>
@@ -70,7 +76,13 @@ export function Composer({
   );
 }
 
-function DraftInput({ language }: { language: Language }): ReactNode {
+function DraftInput({
+  language,
+  isTranslated,
+}: {
+  language: Language;
+  isTranslated: boolean;
+}): ReactNode {
   const { t } = useI18n();
   const { text } = useStore(translateDraftStore);
   const maxHeight = useWindowDimensions().height * MAX_INPUT_WINDOW_SHARE;
@@ -85,12 +97,18 @@ function DraftInput({ language }: { language: Language }): ReactNode {
         onChangeText={setTranslateDraft}
         style={{ minHeight: MIN_TOUCH_SIZE, maxHeight }}
       />
-      {text !== '' && <CharacterCounter text={text} limit={MAX_TEXT_LENGTH} />}
+      {text !== '' && !isTranslated && <CharacterCounter text={text} limit={MAX_TEXT_LENGTH} />}
     </View>
   );
 }
 
-function DraftActions({ onSubmit }: { onSubmit: () => void }): ReactNode {
+function DraftActions({
+  isTranslated,
+  onSubmit,
+}: {
+  isTranslated: boolean;
+  onSubmit: () => void;
+}): ReactNode {
   const { t } = useI18n();
   const isEmpty = useStore(translateDraftStore, ({ text }) => text === '');
   const canSubmit = useStore(translateDraftStore, ({ text }) =>
@@ -115,7 +133,7 @@ function DraftActions({ onSubmit }: { onSubmit: () => void }): ReactNode {
     <>
       <IconButton icon="close" label={t('common.clear')} onPress={() => setTranslateDraft('')} />
       <Button
-        variant="accent"
+        variant={isTranslated ? 'secondary' : 'accent'}
         label={t('speech.translate')}
         disabled={!canSubmit}
         onPress={onSubmit}

@@ -27,6 +27,7 @@ export function TranslateScreen(): ReactNode {
   const footer = (
     <Composer
       language={languages.source}
+      translatedText={turn?.status === 'done' ? turn.sourceText : undefined}
       isRecording={isRecording}
       onSubmit={actions.submitDraft}
       onStartRecording={actions.startRecording}

@@ -1,6 +1,8 @@
 import type { LanguagePair } from '@tildes/domain/languagePair';
+import { splitAtNumbers } from '@tildes/domain/splitAtNumbers';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Chip } from '@/components/Chip';
 import { LoadingLabel } from '@/components/LoadingLabel';
@@ -16,13 +18,17 @@ import { useI18n } from '@/i18n/useI18n';
 import {
   getSourceText,
   createSavedTranslation,
+  type DoneTurn,
   type FailedTurn,
   type Turn,
 } from '@/services/turns/turn';
+import { translateDraftStore } from '@/storage/translateDraft';
 import { SPACING } from '@/theme/tokens';
 
 import { QuickActions } from './QuickActions';
 import { SUGGESTED_PHRASES } from './suggestedPhrases';
+
+const MAX_REPEATED_SOURCE_LENGTH = 40;
 
 interface TurnPanelProps {
   turn: Turn | undefined;
@@ -69,18 +75,34 @@ export function TurnPanel({ turn, languages, onRetry, onSelectPhrase }: TurnPane
   );
 }
 
+/**
+ * A long text that the input also shows would push the result's buttons out of view. One with
+ * numbers is repeated all the same, since only the bubble highlights them.
+ */
+function isSourceRedundant({ sourceText, source }: DoneTurn, draft: string): boolean {
+  return (
+    sourceText.length > MAX_REPEATED_SOURCE_LENGTH &&
+    draft.trim() === sourceText &&
+    !splitAtNumbers(sourceText, source).some((span) => span.isNumber)
+  );
+}
+
 function TurnBubbles({
   turn,
   onRetry,
 }: { turn: Turn } & Pick<TurnPanelProps, 'onRetry'>): ReactNode {
   const { t } = useI18n();
   const isShortWindow = useIsShortWindow();
+  const hasRedundantSource = useStore(
+    translateDraftStore,
+    ({ text }) => turn.status === 'done' && isSourceRedundant(turn, text),
+  );
   if (turn.status === 'done') {
     return (
       <TranslationCard
         entry={createSavedTranslation(turn)}
         backTranslation={turn.backTranslation}
-        isSourceHidden={isShortWindow}
+        isSourceHidden={isShortWindow || hasRedundantSource}
       />
     );
   }

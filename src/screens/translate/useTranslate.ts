@@ -13,6 +13,8 @@ import { useTurns } from '@/services/turns/useTurns';
 import { updateSettings, useSettings } from '@/storage/settings';
 import { setTranslateDraft, translateDraftStore } from '@/storage/translateDraft';
 
+import { isReverseDirection } from './isReverseDirection';
+
 interface TranslateModel {
   languages: LanguagePair;
   /** The only turn shown: the latest one, if it is in the selected languages. */
@@ -71,6 +73,13 @@ export function useTranslate(): TranslateModel {
     else void controller.submitText({ ...pair, mode: 'text' }, text);
   }
 
+  function submitDraft(): void {
+    const text = getDraft();
+    const pair = isReverseDirection(text, languages) ? swapLanguages(languages) : languages;
+    if (pair !== languages) void updateSettings({ translateLanguages: pair });
+    submitText(pair, text);
+  }
+
   function swapDirection(): void {
     const pair = swapLanguages(languages);
     void updateSettings({ translateLanguages: pair });
@@ -97,7 +106,7 @@ export function useTranslate(): TranslateModel {
   return {
     languages,
     turn,
-    submitDraft: () => submitText(languages, getDraft()),
+    submitDraft,
     submitPhrase: (phrase) => controller.submitPhrase({ ...languages, mode: 'text' }, phrase),
     startRecording,
     cancelRecording: () => controller.cancelRecording(),
