@@ -7,6 +7,7 @@ import { expoFileStore } from '@/services/fileStore';
 import { createExpoAdapters } from '@/startup/createExpoAdapters';
 import { registerApp } from '@/startup/registerApp';
 
+import { browserCameraPermission } from './browserCameraPermission';
 import { browserFileStore } from './browserFileStore';
 import { ServerBanner } from './ServerBanner';
 
@@ -25,7 +26,7 @@ function ignoreInterruptedPlayback(event: PromiseRejectionEvent): void {
 
 if (isBrowser) addEventListener('unhandledrejection', ignoreInterruptedPlayback, { capture: true });
 
-registerApp(
-  createExpoAdapters(serverUrl, isBrowser ? browserFileStore : expoFileStore),
-  <ServerBanner serverUrl={serverUrl} />,
-);
+const adapters = createExpoAdapters(serverUrl, isBrowser ? browserFileStore : expoFileStore);
+const imagePicker = { ...adapters.imagePicker, ...(isBrowser && browserCameraPermission) };
+
+registerApp({ ...adapters, imagePicker }, <ServerBanner serverUrl={serverUrl} />);

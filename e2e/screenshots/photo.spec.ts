@@ -34,6 +34,11 @@ test('photo results', async ({ app, page }) => {
   await app.pressControl('common.back');
   await readDocument(app, 'general');
   await app.captureScreen('photo-general');
+  await page.getByRole('button', { name: app.t('photo.mode') }).click();
+  await app.stallEndpoint('/photo');
+  await app.pressControl('photo.mode-bill');
+  await app.captureScreen('photo-mode');
+  await app.pressControl('common.close');
   await app.pressControl('common.back');
   await app.captureScreen('photo');
 });
@@ -49,4 +54,20 @@ test('a photo without a result', async ({ app, page }) => {
   await app.pressControl('common.retry');
   await expect(page.getByRole('alert')).toHaveText(app.t('photo.noText'));
   await app.captureScreen('photo-no-text');
+});
+
+test('a photo with too much text', async ({ app, page }) => {
+  await app.openRoute('/photo');
+  await app.stubEndpoint('/photo', {}, 413);
+  await chooseDocument(app, 'lab');
+  await expect(page.getByRole('alert')).toHaveText(app.t('photo.error-tooLarge'));
+  await app.captureScreen('photo-too-much-text');
+});
+
+test('Photo with the camera denied', async ({ app, page }) => {
+  await app.openRoute('/photo');
+  await app.denyCamera();
+  await app.pressControl('photo.camera');
+  await expect(page.getByRole('alert')).toHaveText(app.t('photo.cameraDenied'));
+  await app.captureScreen('photo-camera-denied');
 });

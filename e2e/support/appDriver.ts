@@ -111,6 +111,12 @@ export class AppDriver {
     });
   }
 
+  async denyCamera() {
+    await this.page.evaluate(() => {
+      navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
+    });
+  }
+
   /** Writes screenshots/<variant>/<name>.png. */
   async captureScreen(name: string) {
     await this.page.waitForTimeout(400);

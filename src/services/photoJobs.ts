@@ -3,7 +3,13 @@ import { computeBillTotal } from '@tildes/domain/bill/billTotal';
 import { computeLabFlag } from '@tildes/domain/lab/labFlag';
 import { randomUUID } from 'expo-crypto';
 
-import type { PhotoMode, PhotoReading, TranslationApi } from '@/api/translationApi';
+import type {
+  ApiFailure,
+  ApiResult,
+  PhotoMode,
+  PhotoReading,
+  TranslationApi,
+} from '@/api/translationApi';
 import { getErasureSignal } from '@/storage/erasure';
 import { historyRepository, saveToHistory } from '@/storage/history';
 import { photoJobRepository, type PhotoJob } from '@/storage/photoJobs';
@@ -50,12 +56,12 @@ function recomputeFlagsAndTotal(reading: PhotoReading): PhotoReading {
   };
 }
 
-/** Takes a pending or failed job through reading to done or failed. It outlives any screen. */
-export async function runPhotoJob(
+/** Resolves to null if the request is aborted. */
+async function requestReading(
   api: TranslationApi,
   files: FileStore,
   job: PhotoJob,
-): Promise<void> {
+): Promise<ApiResult<PhotoReading> | null> {
   abortPhotoJob(job.id);
   const abortController = new AbortController();
   const { signal } = abortController;
@@ -63,22 +69,59 @@ export async function runPhotoJob(
   const abortUpload = (): void => abortPhotoJob(job.id);
   erasureSignal.addEventListener('abort', abortUpload);
   abortControllersByJobId.set(job.id, abortController);
-  void photoJobRepository.saveRecord({ ...job, status: 'reading', error: null });
 
   const response = await api.readPhoto(files.resolvePhotoUri(job.imageUri), job.photoMode, signal);
   erasureSignal.removeEventListener('abort', abortUpload);
-  if (signal.aborted || erasureSignal.aborted) return;
+  if (signal.aborted || erasureSignal.aborted) return null;
   abortControllersByJobId.delete(job.id);
   playHaptic(response.isOk ? 'success' : 'error');
+  return response;
+}
 
-  const finishedJob: PhotoJob = response.isOk
-    ? { ...job, ...recomputeFlagsAndTotal(response.value), status: 'done', error: null }
-    : { ...job, status: 'failed', error: response.failure };
+async function saveReading(job: PhotoJob, reading: PhotoReading): Promise<void> {
+  const finishedJob: PhotoJob = {
+    ...job,
+    ...recomputeFlagsAndTotal(reading),
+    status: 'done',
+    error: null,
+  };
   void photoJobRepository.saveRecord(finishedJob);
   if (finishedJob.lines.length > 0) await saveToHistory(summarizePhotoJob(finishedJob));
 }
 
-function abortPhotoJob(id: string): void {
+/** Takes a pending or failed job through reading to done or failed. It outlives any screen. */
+export async function runPhotoJob(
+  api: TranslationApi,
+  files: FileStore,
+  job: PhotoJob,
+): Promise<void> {
+  void photoJobRepository.saveRecord({ ...job, status: 'reading', error: null });
+  const response = await requestReading(api, files, job);
+  if (response === null) return;
+  if (response.isOk) await saveReading(job, response.value);
+  else void photoJobRepository.saveRecord({ ...job, status: 'failed', error: response.failure });
+}
+
+/** Reads a finished job's image again in `photoMode`. Unless that succeeds, the job is unchanged. */
+export async function changePhotoMode(
+  api: TranslationApi,
+  files: FileStore,
+  job: PhotoJob,
+  photoMode: PhotoMode,
+): Promise<ApiFailure | 'done' | 'aborted'> {
+  const changedJob = { ...job, photoMode };
+  // `saveToHistory` keeps the date and the favourite mark only of an entry that is loaded.
+  const [response] = await Promise.all([
+    requestReading(api, files, changedJob),
+    historyRepository.loadRecords(),
+  ]);
+  if (response === null) return 'aborted';
+  if (!response.isOk) return response.failure;
+  await saveReading(changedJob, response.value);
+  return 'done';
+}
+
+export function abortPhotoJob(id: string): void {
   abortControllersByJobId.get(id)?.abort();
   abortControllersByJobId.delete(id);
 }

@@ -68,6 +68,11 @@ export function isRunning({ status }: PhotoJob): boolean {
   return status === 'pending' || status === 'reading';
 }
 
+/** The server would refuse an image with too much text again. */
+export function canRetryJob({ status, error }: PhotoJob): boolean {
+  return status === 'failed' && error !== 'tooLarge';
+}
+
 /** Jobs are read from storage only once, so one that is stored as running was cut off by a restart. */
 function failIfRunning(job: PhotoJob): PhotoJob {
   return isRunning(job) ? { ...job, status: 'failed', error: 'interrupted' } : job;

@@ -99,6 +99,12 @@ describe('a job', () => {
     expect(screen.getByText('Дәрі алу терезесі')).toBeOnTheScreen();
   });
 
+  test('with too much text offers another photo instead of a retry', async () => {
+    await takePhoto('general', { isOk: false, failure: 'tooLarge' });
+    expect(screen.getByRole('button', { name: 'Take another photo' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   test('that was cancelled ignores its late response', async () => {
     const response = createDeferred<PhotoResult>();
     await takePhoto('general', response.promise);
@@ -131,6 +137,51 @@ describe('a job', () => {
     });
     await renderWithProviders({ adapters });
     expect(await screen.findByText('Калий')).toBeOnTheScreen();
+  });
+});
+
+describe('changing the mode of a result', () => {
+  async function changeToBill() {
+    await pressControl('Photo type: Lab report');
+    await pressControl('Medical bill');
+  }
+
+  test('reads the same photo in the new mode', async () => {
+    await takePhoto('lab');
+    await changeToBill();
+    expect(screen.getByText('¥35.50')).toBeOnTheScreen();
+  });
+
+  test('keeps the result if the request fails', async () => {
+    const { api } = await takePhoto('lab');
+    api.readPhoto.mockResolvedValueOnce({ isOk: false, failure: 'offline' });
+    await changeToBill();
+    expect(screen.getByText('No connection; translation needs internet.')).toBeOnTheScreen();
+    await pressControl('Close');
+    expect(screen.getByText('↑ High')).toBeOnTheScreen();
+  });
+
+  test('ignores a response that arrives after the sheet is closed', async () => {
+    const { api } = await takePhoto('lab');
+    const response = createDeferred<PhotoResult>();
+    api.readPhoto.mockReturnValueOnce(response.promise);
+    await changeToBill();
+    await pressControl('Close');
+    response.resolve(createResult('bill'));
+    await advanceTime();
+    expect(screen.getByText('↑ High')).toBeOnTheScreen();
+  });
+
+  test('updates its History entry, which stays a favourite', async () => {
+    await takePhoto('lab');
+    await relaunchApp({ url: '/history' });
+    await pressControl('Add to favourites');
+    const [id] = await photoJobRepository.listStoredIds();
+    await relaunchApp({ url: `/photos/${id}` });
+    await changeToBill();
+    expect([...historyRepository.store.getState().records.values()]).toMatchObject([
+      { sourceText: expect.stringContaining('挂号费'), favourite: true },
+    ]);
   });
 });
 

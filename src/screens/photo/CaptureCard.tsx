@@ -23,6 +23,7 @@ export function CaptureCard(): ReactNode {
   const mode = useSettings((settings) => settings.photoMode);
   const guideHeight = useWindowDimensions().height * GUIDE_WINDOW_SHARE;
   const { status, capturePhoto } = usePhotoCapture();
+  const isCameraDenied = status === 'cameraDenied';
   const buttonProps = { disabled: status === 'picking', style: styles.button };
 
   return (
@@ -36,9 +37,7 @@ export function CaptureCard(): ReactNode {
         </AppText>
       )}
       {status === 'picking' && <LoadingLabel label={t('photo.pending')} style={styles.centered} />}
-      {status === 'cameraDenied' && (
-        <PermissionNotice icon="camera" message={t('photo.cameraDenied')} />
-      )}
+      {isCameraDenied && <PermissionNotice icon="camera" message={t('photo.cameraDenied')} />}
       {status === 'pickFailed' && (
         <Notice color="error" icon="alert-circle" message={t('photo.pickFailed')} />
       )}
@@ -48,13 +47,14 @@ export function CaptureCard(): ReactNode {
       <Row>
         <Button
           {...buttonProps}
+          variant={isCameraDenied ? 'secondary' : 'primary'}
           icon="camera"
           label={t('photo.camera')}
           onPress={() => capturePhoto('camera')}
         />
         <Button
           {...buttonProps}
-          variant="secondary"
+          variant={isCameraDenied ? 'primary' : 'secondary'}
           icon="images-outline"
           label={t('photo.library')}
           onPress={() => capturePhoto('library')}

@@ -11,7 +11,7 @@ import { formatDay, formatTime } from '@/i18n/formatDate';
 import { useI18n, type I18n } from '@/i18n/useI18n';
 import { runPhotoJob } from '@/services/photoJobs';
 import { useServices } from '@/services/ServicesProvider';
-import type { PhotoJob } from '@/storage/photoJobs';
+import { canRetryJob, type PhotoJob } from '@/storage/photoJobs';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
@@ -44,9 +44,9 @@ export function JobListItem({ job }: { job: PhotoJob }): ReactNode {
             <JobBadges job={job} />
           </Row>
         </View>
-        {!hasFailed && <Icon name="chevron-forward" size={18} color="textHint" />}
+        {!canRetryJob(job) && <Icon name="chevron-forward" size={18} color="textHint" />}
       </Touchable>
-      {hasFailed && (
+      {canRetryJob(job) && (
         <IconButton
           icon="refresh"
           label={t('common.retry')}

@@ -4,29 +4,19 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { LoadingLabel } from '@/components/LoadingLabel';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/components/ScreenHeader';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import type { MessageKey } from '@/i18n/formatMessage';
 import { useI18n } from '@/i18n/useI18n';
 import { cancelPhotoJob, runPhotoJob } from '@/services/photoJobs';
 import { useServices } from '@/services/ServicesProvider';
-import { isRunning, type PhotoJob } from '@/storage/photoJobs';
+import { canRetryJob, isRunning, type PhotoJob } from '@/storage/photoJobs';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+import { JobErrorNotice } from './JobErrorNotice';
 import { JobImage } from './JobImage';
-
-const ERROR_MESSAGES: Record<NonNullable<PhotoJob['error']>, MessageKey> = {
-  offline: 'speech.offline',
-  busy: 'speech.busy',
-  timeout: 'photo.error-timeout',
-  tooLarge: 'photo.error-tooLarge',
-  failed: 'photo.error-failed',
-  interrupted: 'photo.error-interrupted',
-};
 
 /** A job without a result: running, failed, or done without finding any text. */
 export function JobProgressView({ job, header }: { job: PhotoJob; header: ReactNode }): ReactNode {
@@ -50,16 +40,7 @@ export function JobProgressView({ job, header }: { job: PhotoJob; header: ReactN
           />
         </>
       )}
-      {job.error !== null && (
-        <>
-          <Notice color="error" icon="alert-circle" message={t(ERROR_MESSAGES[job.error])} />
-          <Button
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={() => runPhotoJob(api, files, job)}
-          />
-        </>
-      )}
+      {job.error !== null && <JobErrorNotice error={job.error} />}
       {job.status === 'done' && (
         <>
           <AppText role="alert" variant="cardTitle" align="center">
@@ -68,8 +49,17 @@ export function JobProgressView({ job, header }: { job: PhotoJob; header: ReactN
           <AppText color="textSecondary" align="center">
             {t('photo.noTextHint')}
           </AppText>
-          <Button icon="camera" label={t('photo.takeAnother')} onPress={goBack} />
         </>
+      )}
+      {canRetryJob(job) && (
+        <Button
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => runPhotoJob(api, files, job)}
+        />
+      )}
+      {!isRunning(job) && !canRetryJob(job) && (
+        <Button icon="camera" label={t('photo.takeAnother')} onPress={goBack} />
       )}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { photoJobRepository } from '@/storage/photoJobs';
 import { useRecords } from '@/storage/recordRepository';
 
 import { JobProgressView } from './JobProgressView';
+import { ModeSheet } from './ModeSheet';
 import { ResultView } from './result/ResultView';
 
 export function PhotoJobScreen(): ReactNode {
@@ -20,12 +21,18 @@ export function PhotoJobScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { status, records } = useRecords(photoJobRepository);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isChoosingMode, setIsChoosingMode] = useState(false);
 
   const job = records.get(id);
   if (!job) return <MissingRecordScreen status={status} onRetry={photoJobRepository.loadRecords} />;
 
+  const hasResult = job.lines.length > 0;
+  const modeAction = { label: t('photo.mode'), onPress: () => setIsChoosingMode(true) };
   const header = (
-    <BackHeader title={t(`photo.mode-${job.photoMode}`)}>
+    <BackHeader
+      title={t(`photo.mode-${job.photoMode}`)}
+      titleAction={hasResult ? modeAction : undefined}
+    >
       <IconButton
         icon="trash-outline"
         label={t('photo.deletePhoto')}
@@ -36,11 +43,12 @@ export function PhotoJobScreen(): ReactNode {
 
   return (
     <>
-      {job.lines.length > 0 ? (
-        <ResultView job={job} header={header} />
+      {hasResult ? (
+        <ResultView key={job.photoMode} job={job} header={header} />
       ) : (
         <JobProgressView job={job} header={header} />
       )}
+      {isChoosingMode && <ModeSheet job={job} onClose={() => setIsChoosingMode(false)} />}
       {isConfirmingDelete && (
         <ConfirmSheet
           title={t('photo.deletePhoto')}
