@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { ApiResult, PhotoReading } from '@/api/translationApi';
 import { savePin } from '@/screens/account/pinLock';
-import { getSettings } from '@/storage/settings';
+import { getSettings, type Settings } from '@/storage/settings';
 
 import { createDeferred } from '../createDeferred';
 import { CHINESE_VOICE } from '../fakeAdapters';
@@ -28,6 +28,30 @@ test('acceptance 10: switching to Cyrillic Kazakh changes the menus at once', as
   await pressControl('Қазақша');
   expect(screen.getByRole('tab', { name: 'Аударма' })).toBeOnTheScreen();
   expect(screen.queryAllByText(/[a-z]{4}/)).toEqual([]);
+});
+
+describe('switching to a Kazakh interface', () => {
+  async function switchToArabicScript(settings: Partial<Settings>) {
+    await renderWithProviders({ url: '/settings', settings });
+    await pressControl('Interface language');
+    await pressControl('قازاقشا');
+  }
+
+  test('sets its script in Translate and Conversation', async () => {
+    await switchToArabicScript({ translateLanguages: { source: 'ru', target: 'kk-Cyrl' } });
+    expect(getSettings()).toMatchObject({
+      translateLanguages: { source: 'ru', target: 'kk-Arab' },
+      conversationLanguages: { source: 'kk-Arab', target: 'zh' },
+    });
+  });
+
+  test.each([
+    { source: 'kk-Cyrl', target: 'kk-Arab' },
+    { source: 'en', target: 'zh' },
+  ] as const)('keeps the pair from $source to $target', async (translateLanguages) => {
+    await switchToArabicScript({ translateLanguages });
+    expect(getSettings().translateLanguages).toEqual(translateLanguages);
+  });
 });
 
 test('the font size applies at once', async () => {
