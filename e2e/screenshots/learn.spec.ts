@@ -3,16 +3,23 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { expect, test } from '../support/fixtures';
 
+/** A Friday, so that the week on Learn Home shows check-ins. */
+const STUDY_DATE = new Date('2027-01-15T09:00');
+
 function createCheckInStorage() {
-  const today = lightFormat(new Date(), 'yyyy-MM-dd');
+  const today = lightFormat(STUDY_DATE, 'yyyy-MM-dd');
   const dates = Array.from({ length: 12 }, (_, index) => shiftDate(today, -1 - index));
   return Object.fromEntries(dates.map((date) => [`checkIns/${date}`, { date, wordsStudied: 10 }]));
 }
 
 test('Learn Home, Daily Study, the Word Bank and dialogues', async ({ app, page }) => {
+  await page.clock.setSystemTime(STUDY_DATE);
   await app.openRoute('/learn', { storage: createCheckInStorage(), settings: { dailyGoal: 5 } });
   await app.getControl(app.t('learn.start')).waitFor();
   await app.captureScreen('learn');
+  await app.pressControl('options.learningOptions');
+  await app.captureScreen('learn-options');
+  await app.pressControl('common.close');
   await app.pressControl('learn.calendar');
   await app.captureScreen('learn-calendar');
   await app.pressControl('common.back');

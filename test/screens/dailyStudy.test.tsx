@@ -39,6 +39,12 @@ describe('Daily Study', () => {
     expect(listCheckIns()).toContainEqual({ date: '2027-03-10', wordsStudied: 10 });
   });
 
+  test('asks a Kazakh speaker for the meaning of the Chinese word', async () => {
+    await renderWithProviders({ url: '/learn/study', settings: { uiLang: 'kk-Cyrl' } });
+    expect(screen.getByText(FIRST_WORD.zh[0])).toBeOnTheScreen();
+    expect(screen.queryByText(FIRST_WORD.kkCyrl)).toBeNull();
+  });
+
   test('counts a word graded "again" ten times once', async () => {
     await openRouteAt('2027-03-10T12:00', '/learn/study', 1);
     await gradeCards('Again', 10);

@@ -3,6 +3,8 @@ import { resolve } from 'node:path';
 
 import { screen } from 'expo-router/testing-library';
 
+import { formatMessage } from '@/i18n/formatMessage';
+
 import { renderWithProviders } from '../renderWithProviders';
 
 const CONTENT_DIRECTORY = resolve('src/content/generated');
@@ -30,4 +32,15 @@ test('Learn Home has all eight entries', async () => {
   const title =
     /^((Arabic|Cyrillic|Kids) alphabet|Word Bank|Daily Study|Dialogues|Pinyin|Characters)$/;
   expect(screen.getAllByText(title)).toHaveLength(8);
+});
+
+test.each([
+  ['en', ['kk', 'zh']],
+  ['kk-Cyrl', ['zh', 'kk']],
+] as const)('Learn Home in %s lists the languages in the order %j', async (uiLang, languages) => {
+  await renderWithProviders({ url: '/learn', settings: { uiLang } });
+  const headings = screen.getAllByRole('heading').slice(-2);
+  languages.forEach((language, index) =>
+    expect(headings[index]).toHaveTextContent(formatMessage(uiLang, `languages.${language}`)),
+  );
 });

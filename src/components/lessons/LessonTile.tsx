@@ -11,7 +11,6 @@ import { MAX_SYSTEM_FONT_SCALE, useFontScale } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { Illustration } from '../Illustration';
 import { Tile } from '../Tile';
 
@@ -67,7 +66,6 @@ export function LessonTile({
           {caption}
         </AppText>
       </View>
-      {isWide && <Icon name="chevron-forward" size={18} color="textHint" />}
     </Tile>
   );
 }

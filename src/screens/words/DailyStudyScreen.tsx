@@ -1,3 +1,4 @@
+import { isKazakh } from '@tildes/domain/languages';
 import {
   buildStudyQueue,
   getNextIntervalDays,
@@ -26,7 +27,9 @@ interface UndoEntry {
 }
 
 function DailySession({ day }: { day: StudyDay }): ReactNode {
-  const { t } = useI18n();
+  const { t, language } = useI18n();
+  // A Kazakh speaker studies the same words to learn their Chinese.
+  const isChineseFirst = isKazakh(language);
   const { today, progressByWordId, studiedCount, dailyGoal } = day;
   // A change of the goal can put another word first, which must not appear revealed.
   const [revealedWordId, setRevealedWordId] = useState<string | null>(null);
@@ -92,14 +95,14 @@ function DailySession({ day }: { day: StudyDay }): ReactNode {
       footer={
         <GradeButtons
           isRevealed={isRevealed}
-          answer={word.zh}
+          answer={isChineseFirst ? word.kkCyrl : word.zh}
           captions={captions}
           onReveal={() => setRevealedWordId(word.id)}
           onGrade={gradeCard}
         />
       }
     >
-      <WordCard word={word} isRevealed={isRevealed} />
+      <WordCard word={word} isRevealed={isRevealed} isChineseFirst={isChineseFirst} />
     </Screen>
   );
 }

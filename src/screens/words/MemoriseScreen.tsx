@@ -1,3 +1,4 @@
+import { isKazakh } from '@tildes/domain/languages';
 import { advanceDrill, shuffleWithinLevels } from '@tildes/domain/study/drill';
 import type { Grade } from '@tildes/domain/study/scheduling';
 import type { Word } from '@tildes/domain/study/word';
@@ -31,13 +32,13 @@ const MAX_UNDO_COUNT = 50;
 
 /** Free practice: its grades order only this drill, and leave the daily schedule unchanged. */
 function MemoriseSession({ words }: { words: Word[] }): ReactNode {
-  const { t } = useI18n();
+  const { t, language } = useI18n();
   const { getKazakhSounds, getChineseSounds } = useLessonSounds();
   const [deck] = useState(() => shuffleWithinLevels(words));
   // The current queue, followed by the queue before each grade.
   const [[queue, ...earlierQueues], setQueues] = useState<Word[][]>([deck]);
   const [isRevealed, setIsRevealed] = useState(false);
-  const [isChineseFirst, setIsChineseFirst] = useState(false);
+  const [isChineseFirst, setIsChineseFirst] = useState(isKazakh(language));
   const [isAutoPlaying, setIsAutoPlaying] = useState(false);
   const word = queue.at(0);
 
