@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
@@ -62,33 +62,41 @@ export function ToastHost(): ReactNode {
   if (toast === null) return null;
   const { message, action } = toast;
   return (
-    <Animated.View
-      entering={FadeInDown.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.passive]}
-    >
-      <AppText variant="label" color="onPrimary" style={layoutStyles.fill}>
-        {message}
-      </AppText>
-      {action && (
-        <Chip
-          variant="inverse"
-          label={action.label}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
-    </Animated.View>
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View
+        entering={FadeInDown.duration(MOTION_DURATION_MS)}
+        style={[styles.toast, action ? styles.withAction : styles.passive]}
+      >
+        <AppText
+          variant="label"
+          color="onPrimary"
+          style={action ? layoutStyles.fill : layoutStyles.shrink}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Chip
+            variant="inverse"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  toast: {
+  container: {
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    minHeight: 52,
+    pointerEvents: 'box-none',
+  },
+  toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -98,5 +106,12 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: SHADOWS.card,
   },
-  passive: { pointerEvents: 'none' },
+  withAction: { minHeight: 52 },
+  // At full width, a message alone would look like a primary button.
+  passive: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    backgroundColor: colors.textSecondary,
+    pointerEvents: 'none',
+  },
 }));

@@ -44,7 +44,11 @@ export function IncomingTurn({ turn, isLatest }: { turn: Turn; isLatest: boolean
   const { text, isUnverified } = turn.translation;
   return (
     <View style={styles.turn}>
-      {isUnverified && <UnverifiedNotice reader="listener" />}
+      {isUnverified && (
+        <View style={styles.warning}>
+          <UnverifiedNotice reader="listener" />
+        </View>
+      )}
       {isLatest && (
         <AppText variant={text.length <= maxLargeLength ? 'result' : 'heading'} color={half.text}>
           {text}
@@ -74,5 +78,6 @@ export function IncomingTurn({ turn, isLatest }: { turn: Turn; isLatest: boolean
 
 const styles = StyleSheet.create({
   turn: { paddingStart: SPACING.xs, rowGap: 2 },
+  warning: { marginStart: -SPACING.xs, marginBottom: SPACING.xs },
   status: { minHeight: MIN_TOUCH_SIZE },
 });

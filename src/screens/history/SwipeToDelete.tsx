@@ -60,17 +60,21 @@ export function SwipeToDelete({
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: openFraction.get() * openOffset }],
   }));
+  // A covered button would show as a red fringe at the list's rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() > 0 ? 1 : 0 }));
 
   return (
     <View>
-      <Touchable
-        aria-label={t('common.delete')}
-        aria-hidden={!isOpen}
-        onPress={onDelete}
-        style={styles.button}
-      >
-        <Icon name="trash" color="onPrimary" />
-      </Touchable>
+      <Animated.View style={[styles.background, visibilityStyle]}>
+        <Touchable
+          aria-label={t('common.delete')}
+          aria-hidden={!isOpen}
+          onPress={onDelete}
+          style={styles.button}
+        >
+          <Icon name="trash" color="onPrimary" />
+        </Touchable>
+      </Animated.View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
       </GestureDetector>
@@ -80,14 +84,13 @@ export function SwipeToDelete({
 
 const useStyles = createStyleHook((colors) => ({
   content: { backgroundColor: colors.card },
-  button: {
+  background: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     end: 0,
     width: BUTTON_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.error,
   },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));
