@@ -106,7 +106,7 @@ describe('a turn', () => {
     api.translateText.mockResolvedValueOnce({ isOk: true, value });
     await recordEnglishTurn();
     expect(getBottomHalf().getByText(/Say it again/)).toBeOnTheScreen();
-    expect(getTopHalf().getByText(/请勿照做/)).toBeOnTheScreen();
+    expect(getTopHalf().getByText(/先别照做/)).toBeOnTheScreen();
     expect(synthesizer.speakText).not.toHaveBeenCalled();
   });
 });
