@@ -27,7 +27,7 @@ export function Touchable({
   onPressOut,
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const [isDown, setIsDown] = useState(false);
+  const [isPressed, setIsPressed] = useState(false);
   const releaseTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(releaseTimer.current), []);
 
@@ -37,17 +37,17 @@ export function Touchable({
       {...pressableProps}
       onPressIn={(event) => {
         clearTimeout(releaseTimer.current);
-        setIsDown(true);
+        setIsPressed(true);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        releaseTimer.current = setTimeout(() => setIsDown(false), RELEASE_DELAY_MS);
+        releaseTimer.current = setTimeout(() => setIsPressed(false), RELEASE_DELAY_MS);
         onPressOut?.(event);
       }}
       style={[
         isRaised && styles.raised,
         style,
-        isDown && (isRaised ? styles.raisedDown : styles.flatDown),
+        isPressed && (isRaised ? styles.raisedPressed : styles.flatPressed),
         pressableProps.disabled && styles.disabled,
       ]}
     />
@@ -56,7 +56,7 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   raised: { boxShadow: SHADOWS.control },
-  raisedDown: { boxShadow: SHADOWS.pressed, transform: [{ translateY: 1.5 }] },
-  flatDown: { opacity: 0.6 },
+  raisedPressed: { boxShadow: SHADOWS.pressed, transform: [{ translateY: 1.5 }] },
+  flatPressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

@@ -6,7 +6,7 @@ import { playHaptic } from '@/services/haptics';
 import { useSettings } from '@/storage/settings';
 
 import { PinEntry, type PinEntryProps } from './PinEntry';
-import { LOCKOUT_SECONDS, MAX_FAILED_TRIES, verifyPin } from './pinLock';
+import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS, verifyPin } from './pinLock';
 import { useLockoutSeconds } from './useLockoutSeconds';
 
 interface PinVerificationProps extends Pick<PinEntryProps, 'prompt' | 'children'> {
@@ -23,7 +23,7 @@ export function PinVerification({ onVerified, ...entryProps }: PinVerificationPr
 
   function getError(): string | undefined {
     if (isLockedOut) return t('account.lockedOut', { seconds: lockoutSeconds });
-    if (failedTries > 0) return t('account.wrongPin', { count: MAX_FAILED_TRIES - failedTries });
+    if (failedTries > 0) return t('account.wrongPin', { count: MAX_FAILED_ATTEMPTS - failedTries });
     return undefined;
   }
 

@@ -5,10 +5,10 @@ import { resetOnErasure } from '@/storage/erasure';
 import { getSettings, updateSettings, useSettings } from '@/storage/settings';
 
 export const PIN_LENGTH = { min: 4, max: 8 };
-export const MAX_FAILED_TRIES = 5;
+export const MAX_FAILED_ATTEMPTS = 5;
 export const LOCKOUT_SECONDS = 60;
 
-const NO_FAILED_TRIES = { failedTries: 0, lockUntil: null };
+const NO_FAILED_ATTEMPTS = { failedTries: 0, lockUntil: null };
 
 const unlockStore = createStore(() => ({ isUnlocked: false }));
 resetOnErasure(unlockStore);
@@ -34,11 +34,11 @@ export async function verifyPin(pin: string): Promise<boolean> {
   const [salt] = pinHash.split(':');
   if ((await hashPin(pin, salt)) === pinHash) {
     unlockStore.setState({ isUnlocked: true });
-    await updateSettings(NO_FAILED_TRIES);
+    await updateSettings(NO_FAILED_ATTEMPTS);
     return true;
   }
   await updateSettings(
-    failedTries + 1 < MAX_FAILED_TRIES
+    failedTries + 1 < MAX_FAILED_ATTEMPTS
       ? { failedTries: failedTries + 1, lockUntil: null }
       : { failedTries: 0, lockUntil: getLockoutEnd() },
   );
@@ -49,7 +49,7 @@ export async function verifyPin(pin: string): Promise<boolean> {
 export async function savePin(pin: string | null): Promise<boolean> {
   const pinHash = pin === null ? null : await hashPin(pin, randomUUID());
   unlockStore.setState({ isUnlocked: true });
-  return updateSettings({ pinHash, ...NO_FAILED_TRIES });
+  return updateSettings({ pinHash, ...NO_FAILED_ATTEMPTS });
 }
 
 export function useIsLocked(): boolean {

@@ -16,12 +16,12 @@ import { SPACING } from '@/theme/tokens';
 import { FramingGuide } from './FramingGuide';
 import { usePhotoCapture } from './usePhotoCapture';
 
-const GUIDE_WINDOW_SHARE = 0.21;
+const GUIDE_HEIGHT_RATIO = 0.21;
 
 export function CaptureCard(): ReactNode {
   const { t } = useI18n();
   const mode = useSettings((settings) => settings.photoMode);
-  const guideHeight = useWindowDimensions().height * GUIDE_WINDOW_SHARE;
+  const guideHeight = useWindowDimensions().height * GUIDE_HEIGHT_RATIO;
   const { status, capturePhoto } = usePhotoCapture();
   const isCameraDenied = status === 'cameraDenied';
   const buttonProps = { disabled: status === 'picking', style: styles.button };

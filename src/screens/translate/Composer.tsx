@@ -23,7 +23,7 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
-const MAX_INPUT_WINDOW_SHARE = 0.14;
+const MAX_INPUT_HEIGHT_RATIO = 0.14;
 
 interface ComposerProps {
   language: Language;
@@ -85,7 +85,7 @@ function DraftInput({
 }): ReactNode {
   const { t } = useI18n();
   const { text } = useStore(translateDraftStore);
-  const maxHeight = useWindowDimensions().height * MAX_INPUT_WINDOW_SHARE;
+  const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_RATIO;
   return (
     <View>
       <AppTextInput

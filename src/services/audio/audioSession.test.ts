@@ -18,7 +18,7 @@ async function createSession() {
     return { outcome };
   }
 
-  function startEndlessSpeech() {
+  function startPendingSpeech() {
     adapters.synthesizer.speakText.mockImplementationOnce(
       (_, signal) => new Promise((resolve) => signal.addEventListener('abort', () => resolve())),
     );
@@ -26,7 +26,7 @@ async function createSession() {
   }
 
   const getStatus = () => session.store.getState().activity.status;
-  return { ...adapters, session, startRecording, startEndlessSpeech, getStatus };
+  return { ...adapters, session, startRecording, startPendingSpeech, getStatus };
 }
 
 beforeEach(() => {
@@ -125,8 +125,8 @@ describe('recording', () => {
   });
 
   test('stops the playback first', async () => {
-    const { startRecording, startEndlessSpeech, getStatus } = await createSession();
-    const playback = startEndlessSpeech();
+    const { startRecording, startPendingSpeech, getStatus } = await createSession();
+    const playback = startPendingSpeech();
     await startRecording();
     expect(await playback).toBe('stopped');
     expect(getStatus()).toBe('recording');
@@ -141,15 +141,15 @@ describe('playback', () => {
   });
 
   test('replaces the one before it', async () => {
-    const { session, startEndlessSpeech } = await createSession();
-    const firstPlayback = startEndlessSpeech();
+    const { session, startPendingSpeech } = await createSession();
+    const firstPlayback = startPendingSpeech();
     await session.playSounds('second', [GREETING]);
     expect(await firstPlayback).toBe('stopped');
   });
 
   test('is not stopped through the id of another', async () => {
-    const { session, startEndlessSpeech, getStatus } = await createSession();
-    void startEndlessSpeech();
+    const { session, startPendingSpeech, getStatus } = await createSession();
+    void startPendingSpeech();
     session.stopPlayback('other');
     expect(getStatus()).toBe('playing');
   });

@@ -25,19 +25,19 @@ function playUntilFinished(player: AudioPlayer, signal: AbortSignal): Promise<vo
       stallTimer = setTimeout(failPlayback, STALL_TIMEOUT_MS);
     });
 
-    function stopWatching(): void {
+    function removeListeners(): void {
       clearTimeout(stallTimer);
       subscription.remove();
       signal.removeEventListener('abort', finishPlayback);
     }
 
     function finishPlayback(): void {
-      stopWatching();
+      removeListeners();
       resolve();
     }
 
     function failPlayback(): void {
-      stopWatching();
+      removeListeners();
       reject(new Error(`Playback made no progress for ${STALL_TIMEOUT_MS} ms.`));
     }
 

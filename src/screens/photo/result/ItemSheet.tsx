@@ -13,7 +13,7 @@ import { selectKazakhScript, useSettings } from '@/storage/settings';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 import { PhotoExcerpt } from './PhotoExcerpt';
-import { formatItemAsText, isDoubtful, type ResultItem } from './resultItems';
+import { formatItemAsText, isLowConfidence, type ResultItem } from './resultItems';
 import { ResultItemView } from './ResultItemView';
 
 interface ItemSheetProps {
@@ -35,7 +35,7 @@ export function ItemSheet({ job, item, onClose }: ItemSheetProps): ReactNode {
         <ResultItemView item={item} />
       </Card>
       <Row>
-        <SpeakButton {...speech} variant="primary" disabled={isDoubtful(item)} />
+        <SpeakButton {...speech} variant="primary" disabled={isLowConfidence(item)} />
         <View style={layoutStyles.fill}>
           <MissingVoiceHint {...speech} />
         </View>

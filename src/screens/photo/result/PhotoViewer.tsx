@@ -11,13 +11,13 @@ import { SPACING } from '@/theme/tokens';
 
 import { JobImage } from '../JobImage';
 
-const MAX_WINDOW_SHARE = 0.75;
+const MAX_HEIGHT_RATIO = 0.75;
 
 /** The whole photo, with pinch and double-tap zoom. */
 export function PhotoViewer({ job, onClose }: { job: PhotoJob; onClose: () => void }): ReactNode {
   const { t } = useI18n();
   const { width, height } = useWindowDimensions();
-  const imageSize = fitContainer(job.aspectRatio, { width, height: height * MAX_WINDOW_SHARE });
+  const imageSize = fitContainer(job.aspectRatio, { width, height: height * MAX_HEIGHT_RATIO });
 
   return (
     <FullScreenModal onClose={onClose}>

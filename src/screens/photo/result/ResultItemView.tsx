@@ -10,7 +10,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { LabRowView } from './LabRowView';
 import { NamedRow } from './NamedRow';
-import { formatKazakh, formatYuan, isDoubtful, type ResultItem } from './resultItems';
+import { formatKazakh, formatYuan, isLowConfidence, type ResultItem } from './resultItems';
 
 function LineView({ line }: { line: PhotoLine }): ReactNode {
   const script = useSettings(selectKazakhScript);
@@ -43,7 +43,7 @@ export function ResultItemView({ item }: { item: ResultItem }): ReactNode {
       {'src' in item && <LineView line={item} />}
       {'amount' in item && <BillRowView row={item} />}
       {'range' in item && <LabRowView row={item} />}
-      {isDoubtful(item) && (
+      {isLowConfidence(item) && (
         <Badge
           color="warning"
           icon="warning"

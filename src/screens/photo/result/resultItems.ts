@@ -20,7 +20,7 @@ export function formatKazakh(cyrillicText: string, script: KazakhLanguage): stri
   );
 }
 
-export function isDoubtful(item: ResultItem): boolean {
+export function isLowConfidence(item: ResultItem): boolean {
   return 'src' in item ? item.isUnverified : item.isUncertain;
 }
 
@@ -40,5 +40,5 @@ function listPrintedFields(item: ResultItem): (string | null)[] {
 /** One line for the clipboard. A doubtful reading keeps a mark there too. */
 export function formatItemAsText(item: ResultItem, script: KazakhLanguage): string {
   const printedText = listPrintedFields(item).filter(Boolean).join(' ');
-  return `${formatKazakh(item.kk, script)} — ${printedText}${isDoubtful(item) ? ' (?)' : ''}`;
+  return `${formatKazakh(item.kk, script)} — ${printedText}${isLowConfidence(item) ? ' (?)' : ''}`;
 }

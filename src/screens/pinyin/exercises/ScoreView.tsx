@@ -16,19 +16,19 @@ import type { Mistake } from './useExercise';
 const MIN_GOOD_RATIO = 0.7;
 const PICTURES_BY_VERDICT = { perfect: 'trophy', good: 'glowing-star', weak: 'seedling' };
 
-function getVerdict(score: number, total: number): keyof typeof PICTURES_BY_VERDICT {
+function getScoreCategory(score: number, total: number): keyof typeof PICTURES_BY_VERDICT {
   if (score === total) return 'perfect';
   return score / total >= MIN_GOOD_RATIO ? 'good' : 'weak';
 }
 
-function spellChoice({ question: { blank }, choice }: Mistake): string {
+function formatChoice({ question: { blank }, choice }: Mistake): string {
   return blank ? `${blank.before}${choice}${blank.after}` : choice;
 }
 
 export function ScoreView({ total, mistakes }: { total: number; mistakes: Mistake[] }): ReactNode {
   const { t } = useI18n();
   const score = total - mistakes.length;
-  const verdict = getVerdict(score, total);
+  const verdict = getScoreCategory(score, total);
   return (
     <>
       <Card style={styles.summary}>
@@ -45,7 +45,7 @@ export function ScoreView({ total, mistakes }: { total: number; mistakes: Mistak
             {mistakes.map((mistake) => (
               <ChineseWordRow key={mistake.question.word.zh} word={mistake.question.word}>
                 <AppText variant="caption" color="error" align="end">
-                  {t('pinyin.yourAnswer', { answer: spellChoice(mistake) })}
+                  {t('pinyin.yourAnswer', { answer: formatChoice(mistake) })}
                 </AppText>
               </ChineseWordRow>
             ))}
