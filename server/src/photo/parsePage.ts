@@ -5,8 +5,16 @@ import { parseBill, type ParsedBillRow } from './bill/parseBill';
 import { parseLabReport, type ParsedLabRow } from './lab/parseLabReport';
 import { groupRows } from './layout/groupRows';
 import { joinWrappedLines } from './layout/joinWrappedLines';
+import { isProse } from './layout/isProse';
 import { straightenPage } from './layout/straightenPage';
-import { getText, hasChinese, isDisputed, removeSpacing, type TextSpan } from './layout/textSpan';
+import {
+  compareReadingOrder,
+  getText,
+  hasChinese,
+  isDisputed,
+  removeSpacing,
+  type TextSpan,
+} from './layout/textSpan';
 import { splitFormText } from './names/splitFormText';
 import type { Phrase } from './names/translateName';
 import type { PhotoMode, PhotoResponse } from './photoSchema';
@@ -14,6 +22,7 @@ import type { PhotoMode, PhotoResponse } from './photoSchema';
 const MIN_VERIFIED_CONFIDENCE = 0.8;
 /** Textures and logos are often read as one Chinese character of lower confidence. */
 const MIN_SINGLE_CHARACTER_CONFIDENCE = 0.9;
+const DATE_LINE = /^\d{4}年\d\d?月(?:\d\d?日)?$/;
 
 interface ParsedLine {
   src: string;
@@ -50,13 +59,25 @@ export function parsePage(page: OcrPage, mode: PhotoMode): ParsedPage {
     ...(mode === 'lab' ? { labRows: parseLabReport(rows) } : parseBill(rows)),
   };
   const tableLines = [...table.labRows.map(createLabLine), ...table.billRows.map(createBillLine)];
-  const formLines = removeTableText(rows, tableLines).map(createFormLine);
-  const tableIndex = formLines.filter(({ span }) => span[0].y < tableLines[0]?.span[0].y).length;
-  return { ...table, lines: formLines.toSpliced(tableIndex, 0, ...tableLines) };
+  const paragraphLines = joinWrappedLines(removeLineGlyphs(spans, tableLines))
+    .filter(isRunningText)
+    .map(createParagraphLine);
+  const formLines = removeLineGlyphs(rows, [...tableLines, ...paragraphLines])
+    .filter((span) => /\p{sc=Han}\s?\p{sc=Han}/u.test(getText(span)))
+    .map(createFormLine);
+  const textLines = [...formLines, ...paragraphLines].sort((first, second) =>
+    compareReadingOrder(first.span[0], second.span[0]),
+  );
+  const tableIndex = textLines.filter(({ span }) => span[0].y < tableLines[0]?.span[0].y).length;
+  return { ...table, lines: textLines.toSpliced(tableIndex, 0, ...tableLines) };
 }
 
 function getConfidence(span: TextSpan): number {
   return computeMean(span.map(({ confidence }) => confidence));
+}
+
+function isUncertainReading(span: TextSpan): boolean {
+  return isDisputed(span) || getConfidence(span) < MIN_VERIFIED_CONFIDENCE;
 }
 
 function isChineseText(span: TextSpan): boolean {
@@ -64,14 +85,17 @@ function isChineseText(span: TextSpan): boolean {
   return glyphs.length > 1 || getConfidence(glyphs) >= MIN_SINGLE_CHARACTER_CONFIDENCE;
 }
 
-function removeTableText(rows: TextSpan[], tableLines: ParsedLine[]): TextSpan[] {
+/** True for text that is translated whole, because splitting it into fields would break it. */
+function isRunningText(span: TextSpan): boolean {
+  return isProse(span) || DATE_LINE.test(removeSpacing(getText(span)));
+}
+
+function removeLineGlyphs(spans: TextSpan[], lines: ParsedLine[]): TextSpan[] {
   // Parsers may copy a glyph, but a copy shares its corners.
-  const tableCorners = new Set(
-    tableLines.flatMap(({ span }) => span).map(({ corners }) => corners),
-  );
-  return rows
-    .map((row) => row.filter(({ corners }) => !tableCorners.has(corners)))
-    .filter((span) => /\p{sc=Han}\s?\p{sc=Han}/u.test(getText(span)));
+  const lineCorners = new Set(lines.flatMap(({ span }) => span).map(({ corners }) => corners));
+  return spans
+    .map((span) => span.filter(({ corners }) => !lineCorners.has(corners)))
+    .filter((span) => span.length > 0);
 }
 
 function createParagraphLine(span: TextSpan): ParsedLine {
@@ -79,7 +103,7 @@ function createParagraphLine(span: TextSpan): ParsedLine {
   return {
     src,
     phrases: [{ text: src, kk: null }],
-    isUncertain: getConfidence(span) < MIN_VERIFIED_CONFIDENCE,
+    isUncertain: isUncertainReading(span),
     span,
   };
 }
@@ -89,8 +113,7 @@ function createFormLine(span: TextSpan): ParsedLine {
     .replace(/(?<!\p{sc=Han})\p{sc=Han}(?:\s\p{sc=Han}(?!\p{sc=Han}))+|\s[:：]/gu, removeSpacing)
     .replace(/\s+/g, ' ')
     .trim();
-  const isUncertain = isDisputed(span) || getConfidence(span) < MIN_VERIFIED_CONFIDENCE;
-  return { src, phrases: splitFormText(src), isUncertain, span };
+  return { src, phrases: splitFormText(src), isUncertain: isUncertainReading(span), span };
 }
 
 function createLabLine(row: ParsedLabRow): ParsedLine {

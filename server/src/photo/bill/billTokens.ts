@@ -28,9 +28,13 @@ const PACK_SIZE = String.raw`[*×xX] ?\d+(?:[sST]|${COUNT_UNIT})?`;
 const GROUPED_DIGITS = String.raw`\d{1,3}(?:(?:,|\.(?! ?00)) ?\d{3})+ ?\. ?\d\d(?![\d.])|\d{1,3}(?:, ?\d{3})+(?:\.\d)?`;
 /** Two decimals end the number where another number or a date is boxed with it. */
 const DECIMALS = String.raw` ?\. ?(?:\d\d(?=\d+[./]\d)|\d{1,4})`;
+const PARTIAL_DATE = String.raw`(?<![\d.])(?:(?:19|20)\d\d(?= ?年)|\d\d?(?= ?月 ?[\d份起底])|(?<=年 ?)\d\d?(?= ?月)|(?<=月 ?)\d\d?(?= ?[日号]))`;
+/** The year and serial number of a document, or a house number: 〔2016〕12号, 第3号, 人民路15号. */
+const REFERENCE_NUMBER = String.raw`(?:[〔\[【(](?:19|20)\d\d[〕\]】)] ?第?|(?<=[第路街道巷])) ?\d+ ?号`;
 
 const RULES: TokenRule<BillTokenKind>[] = [
   ['ignored', DATE_PATTERN],
+  ['ignored', createPattern`${PARTIAL_DATE}|${REFERENCE_NUMBER}`],
   [
     'capitalAmount',
     createPattern`(?:[${CAPITAL_CHARACTERS}]\s?)+[元圆园角分整正](?<=[零壹贰叁肆伍陆柒捌玖拾佰仟].{1,6})`,
@@ -63,7 +67,7 @@ const TOTAL_PATTERN =
 const PAYMENT_PATTERN =
   /统筹|医保|基金|[账帐]户|个[人账帐]|自[付负费理](?!药|材料)|现金|支付|[预补][缴交收]|退[费款还]|[应实]退|实[收付缴]|找[零补]|余额|[起封][付顶]|报销|救助|补[助充偿贴]|减免|优惠|误差|舍入|微信|银[行联]|刷卡|大[病额]|公务员|保险|累计|范围|小计|押金|欠费|记[账帐]|结[算余]|负担|超限/;
 const FORM_PATTERN =
-  /姓名|性别|年龄|[^挂家通\d]号$|[号代编验]码|日期|(?<![酶原血])时间|天数|科[室别]|病[区房]$|医[生师院]$|[收交]款|收费员|复核|操作员|电话|地址|类[型别]|票据|发票|收据|清单|窗口|印制|^项目|名称|规格|数量|单[价位]|金额|备注|等级$|信息|合计|总额|比例/;
+  /姓名|性别|年龄|[^挂家通\d]号$|[号代编验]码|日期|(?<![酶原血])时间|天数|科[室别]|病[区房]$|医[生师院]$|[收交]款|收费员|复核|操作员|电话|热线|传真|邮编|地址|类[型别]|票据|发票|收据|清单|窗口|印制|^项目|名称|规格|数量|单[价位]|金额|备注|等级$|信息|合计|总额|比例/;
 
 export function tokenizeBillRow(row: TextSpan): BillToken[] {
   return tokenizeRow(row, RULES)

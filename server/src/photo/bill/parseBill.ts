@@ -1,10 +1,13 @@
 import { convertFenToYuan } from '@tildes/domain/bill/amount';
-import type { TextSpan } from '../layout/textSpan';
+import { findProseGlyphs } from '../layout/findProseGlyphs';
+import type { PositionedGlyph, TextSpan } from '../layout/textSpan';
 import { translateName, type Phrase } from '../names/translateName';
 import type { BillRow, PhotoResponse } from '../photoSchema';
+import { findDocumentTerms } from '../table/documentTerms';
 import { joinWrappedNames } from '../table/joinWrappedNames';
-import { findBillEntries, selectItemEntries } from './billEntries';
+import { findBillEntries, selectItemEntries, type BillEntry } from './billEntries';
 import { tokenizeBillRow } from './billTokens';
+import { isBill } from './isBill';
 import { chooseTotal, listTotalReadings } from './printedTotals';
 import { AMOUNT_RULES, readCharge } from './readCharge';
 import { removeSubtotals, sumCharges } from './removeSubtotals';
@@ -20,10 +23,11 @@ interface ParsedBill extends Pick<PhotoResponse, 'printedTotal' | 'isTotalUncert
 
 export function parseBill(rows: TextSpan[]): ParsedBill {
   const tokenRows = rows.map(tokenizeBillRow);
-  joinWrappedNames(tokenRows);
+  const proseGlyphs = findProseGlyphs(rows);
+  joinWrappedNames(tokenRows, proseGlyphs);
   const tokens = tokenRows.flat();
   const labels = tokens.filter(({ kind }) => kind === 'label');
-  const entries = findBillEntries(tokenRows);
+  const entries = removeProseEntries(findBillEntries(tokenRows), proseGlyphs);
   const items = selectItemEntries(entries, tokens);
   const totalReadings = listTotalReadings(entries, tokens);
   const totalsFen = totalReadings.map(({ fen }) => fen);
@@ -36,6 +40,9 @@ export function parseBill(rows: TextSpan[]): ParsedBill {
   );
   const balancedCharges = alternatives.find((charges) => totalsFen.includes(sumCharges(charges)));
   const charges = balancedCharges ?? alternatives[0];
+  const terms = findDocumentTerms(rows, proseGlyphs);
+  if (!isBill({ terms, tokens, entries, charges }))
+    return { billRows: [], printedTotal: null, isTotalUncertain: false };
   const total = chooseTotal(totalReadings, sumCharges(charges));
   return {
     billRows: charges.map(({ name, numbers, quantity, amountFen, isUncertain }) => ({
@@ -49,4 +56,13 @@ export function parseBill(rows: TextSpan[]): ParsedBill {
     printedTotal: total ? convertFenToYuan(total.fen) : null,
     isTotalUncertain: total?.isUncertain ?? false,
   };
+}
+
+/** A number in a sentence is no charge, though a sentence can state the total with its decimals. */
+function removeProseEntries(entries: BillEntry[], proseGlyphs: Set<PositionedGlyph>): BillEntry[] {
+  return entries.filter(
+    ({ name, numbers }) =>
+      !numbers.every(({ span }) => proseGlyphs.has(span[0])) ||
+      (name.kind === 'totalLabel' && numbers[0].text.includes('.')),
+  );
 }

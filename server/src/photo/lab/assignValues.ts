@@ -6,7 +6,7 @@ import { selectTokens, type LabToken } from './labTokens';
 /** Line heights. */
 const COLUMN_TOLERANCE = 0.3;
 const MIN_TABLE_ROW_COUNT = 4;
-const RESULT_HEADING = /^(?:检[验测查]|测定|本次|定量)?(?:结果值?|测定值)$/;
+export const RESULT_HEADING = /^(?:检[验测查]|测定|本次|定量)?(?:结果值?|测定值)$/;
 
 export interface LabRecord extends LabEntry {
   value: LabToken | undefined;

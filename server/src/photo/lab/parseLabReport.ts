@@ -1,15 +1,18 @@
 import { computeLabFlag } from '@tildes/domain/lab/labFlag';
+import { findProseGlyphs } from '../layout/findProseGlyphs';
 import { computeGap, getText, hasChinese, type TextSpan } from '../layout/textSpan';
 import { findTermByCodeAndName } from '../names/findMisreadTerm';
-import { findTerm, isKnownCode } from '../names/glossaryIndex';
+import { findTerm } from '../names/glossaryIndex';
 import { translateName, type Phrase } from '../names/translateName';
 import type { LabRow } from '../photoSchema';
+import { findDocumentTerms } from '../table/documentTerms';
 import { joinWrappedNames } from '../table/joinWrappedNames';
 import { orderByPanel } from '../table/orderByPanel';
 import { assignValues } from './assignValues';
 import { findUncertainRecords } from './checkReading';
 import { hasShiftedColumn } from './hasShiftedColumn';
-import { splitEntries } from './labEntries';
+import { isKnownName, isLabReport } from './isLabReport';
+import { selectData, splitEntries } from './labEntries';
 import { normalizeUnit, selectTokens, tokenizeLabRow, type LabToken } from './labTokens';
 import { findPatient, selectRange, type RangedRecord } from './selectRange';
 
@@ -23,12 +26,14 @@ export interface ParsedLabRow extends Omit<LabRow, 'item' | 'kk' | 'isMachineTra
 
 export function parseLabReport(rows: TextSpan[]): ParsedLabRow[] {
   const tokenRows = rows.map(tokenizeLabRow);
-  joinWrappedNames(tokenRows);
+  const proseGlyphs = findProseGlyphs(rows);
+  joinWrappedNames(tokenRows, proseGlyphs);
   const patient = findPatient(rows.map(getText).join('\n'));
-  const candidates = assignValues(
-    splitEntries(tokenRows),
-    selectTokens(tokenRows.flat(), 'label'),
-  ).map((record) => {
+  const labels = selectTokens(tokenRows.flat(), 'label');
+  const entries = splitEntries(tokenRows).filter(
+    ({ tokens }) => !selectData(tokens).every(({ span }) => proseGlyphs.has(span[0])),
+  );
+  const candidates = assignValues(entries, labels).map((record) => {
     const range = selectRange(record, patient);
     return {
       ...record,
@@ -37,6 +42,7 @@ export function parseLabReport(rows: TextSpan[]): ParsedLabRow[] {
     };
   });
   const records = orderByPanel(selectTests(candidates), ({ value }) => value);
+  if (!isLabReport(findDocumentTerms(rows, proseGlyphs), labels, records)) return [];
   const uncertainRecords = hasShiftedColumn(records, tokenRows.flat())
     ? records
     : findUncertainRecords(records);
@@ -59,10 +65,8 @@ function selectTests(records: RangedRecord[]): RangedRecord[] {
 }
 
 function hasTestEvidence({ name, value, range, tokens, isInValueColumn }: RangedRecord): boolean {
-  const isKnownName =
-    name.kind === 'code' ? isKnownCode(name.text) : translateName(name.span).kk !== null;
   const evidence = [
-    isKnownName,
+    isKnownName(name),
     isInValueColumn,
     range.text !== '',
     selectTokens(tokens, 'unit').length > 0,

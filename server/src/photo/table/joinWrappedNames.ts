@@ -1,4 +1,4 @@
-import { getExtent } from '../layout/textSpan';
+import { getExtent, type PositionedGlyph } from '../layout/textSpan';
 import { findExactName } from '../names/translateName';
 import type { Token } from './tokenizeRow';
 
@@ -9,11 +9,15 @@ const MAX_RAGGED_EDGE = 1.2;
 const MIN_WRAPPED_LENGTH = 6;
 
 /** Joins the two lines of a wrapped name in place, on the row that holds the name's numbers. */
-export function joinWrappedNames<Kind extends string>(rows: Token<Kind | 'name'>[][]): void {
+export function joinWrappedNames<Kind extends string>(
+  rows: Token<Kind | 'name'>[][],
+  proseGlyphs: Set<PositionedGlyph>,
+): void {
   const names = rows.flatMap((row, rowIndex) =>
     row.flatMap((token, index) => {
       const hasData = startsWithData(row.slice(index + 1));
-      return token.kind === 'name' ? [{ token, rowIndex, hasData }] : [];
+      const isName = token.kind === 'name' && !proseGlyphs.has(token.span[0]);
+      return isName ? [{ token, rowIndex, hasData }] : [];
     }),
   );
   const itemNames = names.filter(({ hasData }) => hasData).map(({ token }) => token);

@@ -67,6 +67,51 @@ describe('rows', () => {
   });
 });
 
+describe('numbers that are no charges', () => {
+  it.each([
+    ['a number in a sentence', '如需退药，请到门诊大厅窗口 12'],
+    [
+      'a number in an unpunctuated line of a paragraph',
+      '出院患者请携带本人证件在 15\n天内办理，逾期不再受理。',
+    ],
+    ['a year', '有效期至 2025 年'],
+    ['a month and a day', '打印于 3 月 12 日'],
+    ['a document number', '财综〔2023〕12 号'],
+    ['a house number', '人民路 15 号'],
+    ['a short phone number', '服务热线 12320'],
+  ])('skips %s on a bill', (_, text) => {
+    expect(parseRows(`项目    金额\n挂号费  10\n${text}`)).toEqual(['挂号费||10']);
+  });
+
+  it('keeps a row that a note appears to continue', () => {
+    expect(parseRows('十二通道常规心电图检查 1 30.00\n请妥善保管，遗失不补。')).toEqual([
+      '十二通道常规心电图检查|1|30',
+    ]);
+  });
+
+  it('reads a total that a sentence states', () => {
+    expect(parseBillText('本次费用合计350.00元。请妥善保管，遗失不补。').printedTotal).toBe(350);
+  });
+});
+
+describe('other pages', () => {
+  it.each([
+    ['a notice', '因设备检修，本院将从2024\n年3月12日起暂停夜间门诊。'],
+    ['a notice about payment', '支付之后，请凭发票取药。\n\n候诊人数  12'],
+    ['a product label', '最高水温  40\n保质期    18'],
+    ['a menu', '招牌拌面  18.00\n秘制烤串  6.00'],
+    ['a lab report with headings', '项目      结果     参考值\n红细胞    4.50     4.30-5.80'],
+    ['a lab report without headings', '葡萄糖  5.20  mmol/L'],
+    ['a sign with capital numerals in a name', '大陆分公司'],
+  ])('gives no rows and no total for %s', (_, text) => {
+    expect(parseBillText(text)).toMatchObject({ billRows: [], printedTotal: null });
+  });
+
+  it('reads a receipt whose items the glossary lacks', () => {
+    expect(parseRows('招牌拌面  18\n秘制烤串  6\n合计      24')).toHaveLength(2);
+  });
+});
+
 describe('subtotals', () => {
   it.each(['合计  45.00', ''])(
     'drops a category above its details, with the total line "%s"',

@@ -171,3 +171,26 @@ describe('tables', () => {
     ).toEqual(['葡萄糖|7.0|mmol/L|3.9-6.1|high']);
   });
 });
+
+describe('other pages', () => {
+  it.each([
+    ['a health leaflet', '如果空腹血糖 7.0 mmol/L 以上，请及时就医，不要拖延。'],
+    ['a bill', '项目      数量    金额\n血常规    1       20.00'],
+    ['a food label', '能量    1500    18%\n脂肪    12      20%\n钠      600     30%'],
+    ['a timetable', '开放楼层    3    8-12'],
+  ])('gives no rows for %s', (_, text) => {
+    expect(parseRows(text)).toEqual([]);
+  });
+
+  it('reads a report that prints its price', () => {
+    expect(parseRows('肌酐  70  57-97\n金额：15.00')).toEqual(['肌酐|70||57-97|normal']);
+  });
+
+  it('takes no number in a note for a test', () => {
+    expect(
+      parseRows(`
+        肌酐    70    57-97
+        葡萄糖 7.0 mmol/L 以上者，请到内分泌科复查。`),
+    ).toEqual(['肌酐|70||57-97|normal']);
+  });
+});
