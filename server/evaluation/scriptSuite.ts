@@ -1,4 +1,5 @@
 import { convertScript } from '@tildes/domain/script/convertScript';
+import { HAMZA } from '@tildes/domain/script/skeleton';
 import { readTable } from '../dev/readTable';
 import type { EvaluationSuite } from './suite';
 
@@ -20,12 +21,23 @@ function computeAccuracy(pairs: WordPair[], isCorrect: (pair: WordPair) => boole
   return (100 * sumCounts(pairs.filter(isCorrect))) / sumCounts(pairs);
 }
 
-async function measureRoundTrip(path: string): Promise<number> {
-  const sentences = await readTable<{ kk: string }>(path);
-  const pairs = sentences
-    .flatMap((row) => row.kk.match(/\p{Script=Cyrillic}+/gu) ?? [])
-    .map((cyrillic) => ({ cyrillic, arabic: convertScript(cyrillic, 'kk-Arab'), count: '1' }));
-  return computeAccuracy(pairs, convertsToCyrillic);
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/\p{Script=Cyrillic}+/gu) ?? [];
+}
+
+/**
+ * The percentage of words that survive conversion to Arabic script, `editArabic` and conversion
+ * back. Whole sentences are converted, because adjacent words select between homographs.
+ */
+function measureRoundTrip(sentences: string[], editArabic = (text: string) => text): number {
+  const matches = sentences.flatMap((sentence) => {
+    const arabic = editArabic(convertScript(sentence, 'kk-Arab'));
+    const actualWords = splitWords(convertScript(arabic, 'kk-Cyrl'));
+    // Normalization joins a word that has a Latin look-alike letter or a soft hyphen.
+    const expectedWords = splitWords(convertScript(sentence, 'kk-Cyrl'));
+    return expectedWords.map((word, index) => word === actualWords[index]);
+  });
+  return (100 * matches.filter(Boolean).length) / matches.length;
 }
 
 /** The app converts scripts without the server, so this suite calls the converter directly. */
@@ -34,6 +46,8 @@ export const scriptSuite: EvaluationSuite = {
   engines: [],
   run: async () => {
     const newsPairs = await readTable<WordPair>('script/news-word-pairs.tsv');
+    const floresRows = await readTable<{ kk: string }>('translation/flores200-devtest.tsv');
+    const floresSentences = floresRows.map((row) => row.kk);
     return [
       {
         name: 'News words to Arabic script, %',
@@ -47,8 +61,13 @@ export const scriptSuite: EvaluationSuite = {
       },
       {
         name: 'FLORES words, round trip, %',
-        value: await measureRoundTrip('translation/flores200-devtest.tsv'),
+        value: measureRoundTrip(floresSentences),
         min: 99.3,
+      },
+      {
+        name: 'FLORES words, round trip without hamzas, %',
+        value: measureRoundTrip(floresSentences, (text) => text.replaceAll(HAMZA, '')),
+        min: 98.5,
       },
     ];
   },

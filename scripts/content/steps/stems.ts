@@ -1,5 +1,5 @@
 import { applyRegionalTerms } from '@tildes/domain/script/regionalTerms';
-import { deriveHamzaWords } from '../deriveHamzaWords';
+import { deriveHamzaStems, deriveHamzaWords } from '../deriveHamzaStems';
 import { deriveStems } from '../deriveStems';
 import { readTable, readTables, writeJsonArray } from '../files';
 import { getTermNames, readGlossary } from '../sourceTables';
@@ -20,5 +20,10 @@ export function buildStems(): void {
     ...listedStems,
     ...derivedStems,
   ]);
-  writeJsonArray('packages/domain/src/script/generated/hamzaWords.json', deriveHamzaWords(text));
+  const textWithStems = [text, ...listedStems].join('\n');
+  const hamzaStems = deriveHamzaStems(textWithStems);
+  const { words, homographs } = deriveHamzaWords(textWithStems, hamzaStems);
+  writeJsonArray('packages/domain/src/script/generated/hamzaStems.json', hamzaStems);
+  writeJsonArray('packages/domain/src/script/generated/hamzaWords.json', words);
+  writeJsonArray('packages/domain/src/script/generated/hamzaHomographs.json', homographs);
 }

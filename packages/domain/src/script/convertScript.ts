@@ -1,16 +1,13 @@
 import type { KazakhLanguage } from '../languages';
-import hamzaWords from './generated/hamzaWords.json';
 import stems from './generated/stems.json';
 import { normalizeArabic, normalizeCyrillic } from './normalizeInput';
-import { createHamzaRestorer } from './restoreHamza';
+import { restoreHamzas } from './restoreHamza';
+import { ARABIC_WORD } from './skeleton';
 import { createStemIndex, type StemIndex } from './stemIndex';
 import { convertWordToArabic } from './wordToArabic';
 import { convertWordToCyrillic } from './wordToCyrillic';
 
 const CYRILLIC_WORD = /[а-яёәғқңөұүһіА-ЯЁӘҒҚҢӨҰҮҺІ]+/g;
-
-// No word has 48 letters. The bound keeps conversion linear on text without spaces.
-const ARABIC_WORD = /[\u0621-\u063A\u0641-\u064A\u0671-\u06D3\u06D5]{1,48}/g;
 
 const ARABIC_BY_PUNCTUATION: Record<string, string> = { ',': '،', ';': '؛', '?': '؟' };
 const PUNCTUATION_BY_ARABIC: Record<string, string> = { '،': ',', '؛': ';', '؟': '?', '۔': '.' };
@@ -23,7 +20,6 @@ const SENTENCE_BOUNDARY = /(?:\n|[!?؟。！？]|(?<![\s.][\u0621-\u06D5])[.۔][
 const SENTENCE_BOUNDARY_WINDOW = 12;
 
 let stemIndex: StemIndex | undefined;
-let restoreHamza: ((word: string) => string) | undefined;
 
 /**
  * Writes the Kazakh in `text`, which may be in either script or both, in the script of `target`.
@@ -33,7 +29,7 @@ export function convertScript(text: string, target: KazakhLanguage): string {
   const normalizedText = normalizeCyrillic(normalizeArabic(text));
   return target === 'kk-Arab'
     ? normalizedText.replace(/.+/g, convertLineToArabic)
-    : convertTextToCyrillic(normalizedText);
+    : convertTextToCyrillic(restoreHamzas(normalizedText));
 }
 
 function convertLineToArabic(line: string): string {
@@ -47,8 +43,7 @@ function convertTextToCyrillic(text: string): string {
   return text
     .replace(ARABIC_WORD, (word, offset: number) => {
       stemIndex ??= createStemIndex(stems);
-      restoreHamza ??= createHamzaRestorer(hamzaWords);
-      const cyrillic = convertWordToCyrillic(restoreHamza(word), stemIndex);
+      const cyrillic = convertWordToCyrillic(word, stemIndex);
       return isSentenceStart(text, offset) ? capitalizeWord(cyrillic) : cyrillic;
     })
     .replace(/[،؛؟۔]/g, (mark) => PUNCTUATION_BY_ARABIC[mark]);

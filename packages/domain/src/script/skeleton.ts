@@ -68,6 +68,9 @@ const SPELLING = new RegExp(Object.keys(SKELETON_BY_SPELLING).join('|'), 'g');
 
 export const HAMZA = 'ء';
 
+// No word has 48 letters. The bound keeps conversion linear on text without spaces.
+export const ARABIC_WORD = /[\u0621-\u063A\u0641-\u064A\u0671-\u06D3\u06D5]{1,48}/g;
+
 /** `word` is lower-case Cyrillic. */
 export function convertCyrillicToSkeleton(word: string): string {
   return word.replace(SPELLING, (spelling) => SKELETON_BY_SPELLING[spelling]);
