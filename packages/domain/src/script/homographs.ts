@@ -32,11 +32,8 @@ const RULES: HomographRule[] = [
   { words: 'ұшы', next: 'ұйы* қиыр*' },
   { words: 'сал', previous: 'церебралдық', next: 'ауру* болып болды болған* болу*' },
   { words: 'тіс', next: 'дәрігер* жұл* паста* щетка* емхана* ауру* қызыл*' },
-  {
-    words: 'ісіп',
-    previous: 'аяғ* аяқ* бет* қабағ* тамағ* ерн* тіл* көз* қол* тізе* буын*',
-    next: 'қызар*',
-  },
+  // A face or a limb can also be hot (ысып), so those do not select "swollen".
+  { words: 'ісіп', previous: 'қабағ* тамағ* ерн* тіл* без* қызар*' },
   { words: 'тін', next: 'ал* үлгі*' },
   { words: 'тыс', previous: '*дан *ден *тан *тен *нан *нен' },
   {
@@ -78,7 +75,6 @@ const RULES: HomographRule[] = [
   { words: 'әріп', previous: 'бір бас үлкен кіші' },
   { words: 'сүр', next: 'ет етт*' },
   { words: 'әл', next: 'ауқат* дәрмен*' },
-  { words: 'ісіп', previous: 'қызар* жер* саусағ* білег* без* асты', next: 'кет*' },
   { words: 'тиіп', next: 'кет*' },
   { words: 'бүйірім', previous: 'оң сол жақ екі', next: 'ауыр* шанш*' },
   { words: 'төс', next: 'сүйе* қалта*' },

@@ -29,6 +29,7 @@ describe('text without hamzas', () => {
     ['a back-vowel root that starts like a front-vowel stem', 'Жұрттың'],
     ['a back-vowel verb whose root is a homograph', 'Сызып'],
     ['a plausible back-vowel homograph when no other hamza is omitted', 'Қайта ысып тұр'],
+    ['"hot" after a body part that can also swell', 'Бетім ысып кетті'],
     ['a suffix after a number', '6-ын'],
   ])('adds no hamza to %s', (_, text) => {
     expect(convertWithoutHamzas(text)).toBe(text);
