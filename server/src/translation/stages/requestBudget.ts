@@ -1,7 +1,7 @@
 import { ServiceError } from '../../serviceError';
 import { estimateSearchCost } from '../searchCost';
 import { compareCandidates, isFaultless, type Candidate } from './candidate';
-import type { Stage } from './stagePlan';
+import { removePivot, type Stage } from './stagePlan';
 
 export interface SentenceJob {
   text: string;
@@ -17,10 +17,10 @@ export const REQUEST_BUDGET = 1900;
 /** Only hundreds of very short sentences cost more than this in one pass. */
 const MAX_FIRST_STAGE_COST = 2600;
 
-/** Each change applies to one sentence after another until the first stages cost `maxCost`. */
+/** Each applies to one sentence after another until the first stages cost `maxCost`. */
 const SIMPLIFICATIONS = [
-  { maxCost: 900, change: { beamWidth: 1 } },
-  { maxCost: 1400, change: { usesPivot: false } },
+  { maxCost: 900, simplifyStage: (stage: Stage): Stage => ({ ...stage, beamWidth: 1 }) },
+  { maxCost: 1400, simplifyStage: removePivot },
 ];
 
 function estimateNextCost({ tokenCount, remainingStages: [stage] }: SentenceJob): number {
@@ -33,9 +33,9 @@ export function sumNextCosts(jobs: SentenceJob[]): number {
 
 /** Makes the first stages of a long text cheaper, and throws if they are still too costly. */
 export function fitFirstStages(jobs: SentenceJob[]): void {
-  for (const { maxCost, change } of SIMPLIFICATIONS) {
+  for (const { maxCost, simplifyStage } of SIMPLIFICATIONS) {
     for (const { remainingStages } of jobs) {
-      if (sumNextCosts(jobs) > maxCost) remainingStages[0] = { ...remainingStages[0], ...change };
+      if (sumNextCosts(jobs) > maxCost) remainingStages[0] = simplifyStage(remainingStages[0]);
     }
   }
   if (sumNextCosts(jobs) > MAX_FIRST_STAGE_COST) {

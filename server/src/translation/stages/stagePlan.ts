@@ -2,6 +2,7 @@ import { createSentence } from '../checks/sentence';
 import { findTerms } from '../checks/termCheck';
 import type { Direction } from '../direction';
 import { estimateTokenCount } from '../searchCost';
+import { hasSpeechMarker } from './hasSpeechMarker';
 
 /** One way to obtain hypotheses. */
 export interface Stage {
@@ -14,22 +15,32 @@ export interface Stage {
 
 const BASE: Stage = { usesPivot: false, adapterScale: 0, beamWidth: 4, isConstrained: false };
 const PIVOT: Stage = { ...BASE, usesPivot: true };
+const PARTLY_TUNED: Stage = { ...BASE, adapterScale: 0.5 };
 const TUNED: Stage = { ...BASE, adapterScale: 1 };
 
 const MAX_TOKENS_WITH_TERM = 24;
-const MAX_TOKENS_WITHOUT_TERM = 16;
+const MAX_SHORT_SENTENCE_TOKENS = 16;
 
-/**
- * The tuned model is better on short hospital and everyday sentences, and worse on general text.
- * Its gain with English and Russian is small, so there a sentence must also have a glossary term.
- */
-function prefersTunedModel(text: string, { source, target }: Direction): boolean {
+/** Whether `text` resembles the hospital and everyday speech that the adapter was trained on. */
+function isConversational(text: string, { source, target }: Direction): boolean {
+  const sentence = createSentence(text, source);
+  if (hasSpeechMarker(sentence)) return true;
   const tokenCount = estimateTokenCount(text, source);
-  const hasTerm = findTerms(createSentence(text, source)).some(
-    ([term]) => term.category !== 'place',
-  );
+  const hasTerm = findTerms(sentence).some(([term]) => term.category !== 'place');
   if (hasTerm) return tokenCount <= MAX_TOKENS_WITH_TERM;
-  return [source, target].includes('zh') && tokenCount <= MAX_TOKENS_WITHOUT_TERM;
+  return [source, target].includes('zh') && tokenCount <= MAX_SHORT_SENTENCE_TOKENS;
+}
+
+/** On general text, the base model is better from Chinese (through English) and on long Russian. */
+function selectGeneralStage(text: string, { source }: Direction): Stage {
+  if (source === 'zh') return PIVOT;
+  const isLong = estimateTokenCount(text, source) > MAX_SHORT_SENTENCE_TOKENS;
+  return source === 'ru' && isLong ? BASE : PARTLY_TUNED;
+}
+
+/** Returns the best single-pass substitute for `stage`. */
+export function removePivot(stage: Stage): Stage {
+  return stage.usesPivot ? { ...PARTLY_TUNED, beamWidth: stage.beamWidth } : stage;
 }
 
 function addConstrainedRetry(stage: Stage): Stage[] {
@@ -38,10 +49,7 @@ function addConstrainedRetry(stage: Stage): Stage[] {
 
 /** Returns the stages to try for a sentence, in order. */
 export function planStages(text: string, direction: Direction): Stage[] {
-  const languages = [direction.source, direction.target];
-  if (!languages.includes('kk')) return addConstrainedRetry(BASE);
-  const untuned = languages.includes('zh') ? PIVOT : BASE;
-  return prefersTunedModel(text, direction)
-    ? [...addConstrainedRetry(TUNED), untuned]
-    : [...addConstrainedRetry(untuned), TUNED];
+  if (![direction.source, direction.target].includes('kk')) return addConstrainedRetry(BASE);
+  if (isConversational(text, direction)) return addConstrainedRetry(TUNED);
+  return [...addConstrainedRetry(selectGeneralStage(text, direction)), TUNED];
 }
