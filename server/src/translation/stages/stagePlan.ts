@@ -15,32 +15,29 @@ export interface Stage {
 
 const BASE: Stage = { usesPivot: false, adapterScale: 0, beamWidth: 4, isConstrained: false };
 const PIVOT: Stage = { ...BASE, usesPivot: true };
-const PARTLY_TUNED: Stage = { ...BASE, adapterScale: 0.5 };
+const HALF_TUNED: Stage = { ...BASE, adapterScale: 0.5 };
+const MOSTLY_TUNED: Stage = { ...BASE, adapterScale: 0.75 };
 const TUNED: Stage = { ...BASE, adapterScale: 1 };
 
-const MAX_TOKENS_WITH_TERM = 24;
-const MAX_SHORT_SENTENCE_TOKENS = 16;
+const MAX_SHORT_TOKEN_COUNT = 16;
+const MAX_MEDIUM_TOKEN_COUNT = 24;
 
-/** Whether `text` resembles the hospital and everyday speech that the adapter was trained on. */
-function isConversational(text: string, { source, target }: Direction): boolean {
+/** The more a sentence resembles the adapter's short spoken sentences, the higher its scale. */
+function selectFirstStage(text: string, { source, target }: Direction): Stage {
   const sentence = createSentence(text, source);
-  if (hasSpeechMarker(sentence)) return true;
   const tokenCount = estimateTokenCount(text, source);
+  const isShort = tokenCount <= MAX_SHORT_TOKEN_COUNT;
+  const isSpoken = hasSpeechMarker(sentence);
   const hasTerm = findTerms(sentence).some(([term]) => term.category !== 'place');
-  if (hasTerm) return tokenCount <= MAX_TOKENS_WITH_TERM;
-  return [source, target].includes('zh') && tokenCount <= MAX_SHORT_SENTENCE_TOKENS;
-}
-
-/** On general text, the base model is better from Chinese (through English) and on long Russian. */
-function selectGeneralStage(text: string, { source }: Direction): Stage {
-  if (source === 'zh') return PIVOT;
-  const isLong = estimateTokenCount(text, source) > MAX_SHORT_SENTENCE_TOKENS;
-  return source === 'ru' && isLong ? BASE : PARTLY_TUNED;
+  if ((isSpoken || hasTerm) && tokenCount <= MAX_MEDIUM_TOKEN_COUNT) return TUNED;
+  if (isSpoken) return MOSTLY_TUNED;
+  if ([source, target].includes('zh')) return isShort ? TUNED : PIVOT;
+  return isShort || source === 'kk' ? HALF_TUNED : BASE;
 }
 
 /** Returns the best single-pass substitute for `stage`. */
 export function removePivot(stage: Stage): Stage {
-  return stage.usesPivot ? { ...PARTLY_TUNED, beamWidth: stage.beamWidth } : stage;
+  return stage.usesPivot ? { ...HALF_TUNED, beamWidth: stage.beamWidth } : stage;
 }
 
 function addConstrainedRetry(stage: Stage): Stage[] {
@@ -50,6 +47,7 @@ function addConstrainedRetry(stage: Stage): Stage[] {
 /** Returns the stages to try for a sentence, in order. */
 export function planStages(text: string, direction: Direction): Stage[] {
   if (![direction.source, direction.target].includes('kk')) return addConstrainedRetry(BASE);
-  if (isConversational(text, direction)) return addConstrainedRetry(TUNED);
-  return [...addConstrainedRetry(selectGeneralStage(text, direction)), TUNED];
+  const firstStage = selectFirstStage(text, direction);
+  const stages = addConstrainedRetry(firstStage);
+  return firstStage === TUNED ? stages : [...stages, TUNED];
 }

@@ -12,9 +12,10 @@ describe('planStages', () => {
   it.each([
     ['zh', 'kk', '请坐。', { adapterScale: 1, usesPivot: false }],
     ['zh', 'kk', LONG_SENTENCE, { adapterScale: 0, usesPivot: true }],
-    ['zh', 'kk', `请记住，${LONG_SENTENCE}`, { adapterScale: 1, usesPivot: false }],
-    ['kk', 'zh', LONG_KAZAKH_SENTENCE, { adapterScale: 0.5, usesPivot: false }],
-    ['kk', 'zh', `Меніңше, маған айтқандай, ${LONG_KAZAKH_SENTENCE}`, { adapterScale: 1 }],
+    ['zh', 'kk', `请记住，${LONG_SENTENCE}`, { adapterScale: 0.75, usesPivot: false }],
+    ['kk', 'zh', LONG_KAZAKH_SENTENCE, { adapterScale: 0, usesPivot: true }],
+    ['kk', 'en', LONG_KAZAKH_SENTENCE, { adapterScale: 0.5, usesPivot: false }],
+    ['kk', 'zh', `Меніңше, маған айтқандай, ${LONG_KAZAKH_SENTENCE}`, { adapterScale: 0.75 }],
     ['ru', 'kk', LONG_RUSSIAN_SENTENCE, { adapterScale: 0, usesPivot: false }],
     ['en', 'kk', 'Take aspirin.', { adapterScale: 1, usesPivot: false }],
     ['en', 'kk', 'Tom likes music.', { adapterScale: 0.5, usesPivot: false }],
