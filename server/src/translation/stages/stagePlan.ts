@@ -29,9 +29,11 @@ function selectFirstStage(text: string, { source, target }: Direction): Stage {
   const isShort = tokenCount <= MAX_SHORT_TOKEN_COUNT;
   const isSpoken = hasSpeechMarker(sentence);
   const hasTerm = findTerms(sentence).some(([term]) => term.category !== 'place');
-  if ((isSpoken || hasTerm) && tokenCount <= MAX_MEDIUM_TOKEN_COUNT) return TUNED;
+  if ((isSpoken || hasTerm) && tokenCount <= MAX_MEDIUM_TOKEN_COUNT) {
+    return isShort || source !== 'zh' ? TUNED : MOSTLY_TUNED;
+  }
   if (isSpoken) return MOSTLY_TUNED;
-  if ([source, target].includes('zh')) return isShort ? TUNED : PIVOT;
+  if ([source, target].includes('zh')) return isShort ? MOSTLY_TUNED : PIVOT;
   return isShort || source === 'kk' ? HALF_TUNED : BASE;
 }
 
