@@ -31,6 +31,9 @@ export async function loadLanguageModel(
     embeddingTable: getTensor(pack.tensors, 'token_emb'),
     encoder: await createSession(graphPaths.encoder, options.threadCount),
     memoryProjection: await createSession(graphPaths.memoryProjection, options.threadCount),
-    decoderStep: await createSession(graphPaths.decoderStep, options.threadCount),
+    // A step makes hundreds of small allocations, so an arena is faster and stays small.
+    decoderStep: await createSession(graphPaths.decoderStep, options.threadCount, {
+      enableCpuMemArena: true,
+    }),
   };
 }

@@ -58,11 +58,12 @@ export async function loadTranslationEngine(options: ModelOptions): Promise<Tran
   return {
     async translateBatch(task) {
       const sentences = task.sentences.map((sentence) => prepareSentence(sentence, task, models));
+      const usesAdapter = options.adapterPath !== null && task.adapterScale > 0;
       await runBatchSearch(sentences, {
         sourceModel: models[task.source],
         targetModel: models[task.target],
         adapterScale: task.adapterScale,
-        isFormal: task.isFormal,
+        isFormal: task.isFormal && !usesAdapter,
       });
       return sentences.map(listHypotheses);
     },

@@ -25,7 +25,7 @@ export interface TranslationTask {
   beamWidth: number;
   /** Weight of the low-rank adapter: 0 is the base model and 1 the tuned one. */
   adapterScale: number;
-  /** Sets the model's control bit for formal address. */
+  /** Sets the base model's control bit for formal address. The adapter was trained without it. */
   isFormal: boolean;
 }
 

@@ -12,8 +12,8 @@ function createTask(
   { source, target }: Direction,
   { beamWidth, adapterScale }: Stage,
 ): TranslationTask {
-  // The base model renders English "you" informally. The adapter was trained without this bit.
-  const isFormal = source === 'en' && target !== 'zh' && adapterScale === 0;
+  // The base model renders English "you" informally.
+  const isFormal = source === 'en' && target !== 'zh';
   const sentences = texts.map((text) => ({ text }));
   return { source, target, sentences, beamWidth, adapterScale, isFormal };
 }
