@@ -22,7 +22,7 @@ const SCREENSHOT_VARIANTS = [
 
 const BROWSER_BUILD_SERVER = {
   // Without --clear, Metro reuses the server address that an earlier build inlined.
-  command: `expo export --clear --platform web dev && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
+  command: `expo export --clear --output-dir dist --platform web dev && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
   env: { EXPO_PUBLIC_SERVER_URL: `http://localhost:${SERVER_PORT}`, NO_UPDATE_CHECK: '1' },
   port: APP_PORT,
   timeout: 600_000,
