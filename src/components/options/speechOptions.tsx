@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '@/i18n/useI18n';
 import { SPEECH_RATE_RANGE, updateSettings, useSettings } from '@/storage/settings';
@@ -17,8 +17,6 @@ export function SpeechRateOption(): ReactNode {
   const speechRate = useSettings((settings) => settings.speechRate);
   // Feeding each change back into the slider would make its thumb jitter on Android.
   const [rateAtDragStart, setRateAtDragStart] = useState<number | null>(null);
-  // `inverted` mirrors a phone's slider whole, but only the pointer position of a browser's.
-  const direction = isRtl && Platform.OS === 'web' ? 'rtl' : 'ltr';
 
   return (
     <View>
@@ -29,7 +27,7 @@ export function SpeechRateOption(): ReactNode {
         valueLanguage="en"
       />
       {/* The platforms' sliders disagree about right-to-left layout, so it is inverted here. */}
-      <DirectionView direction={direction}>
+      <DirectionView direction="ltr">
         <Slider
           accessibilityLabel={t('options.speechRate')}
           inverted={isRtl}
