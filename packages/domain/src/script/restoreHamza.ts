@@ -1,7 +1,7 @@
 import hamzaHomographs from './generated/hamzaHomographs.json';
 import hamzaStems from './generated/hamzaStems.json';
 import hamzaWords from './generated/hamzaWords.json';
-import { createHamzaStemIndex, hasHamzaStem } from './hamzaStems';
+import { createHamzaStemIndex, hasHamzaStem, type HamzaStemIndex } from './hamzaStems';
 import { type AdjacentWords, resolveHomograph } from './homographs';
 import { ARABIC_WORD, convertArabicToSkeleton, convertCyrillicToSkeleton, HAMZA } from './skeleton';
 import { isSuffixChain } from './suffixes';
@@ -17,8 +17,9 @@ const CONTEXT_WINDOW = 24;
 /** A suffix follows a number, an acronym or a quotation (5-ін, МРТ-ны), and is not a word. */
 const BEFORE_DETACHED_SUFFIX = /[^\s\u0621-\u06D5]-$/;
 
-const STEM_INDEX = createHamzaStemIndex(hamzaStems);
-const WORD_SKELETONS = new Set(hamzaWords.map(convertCyrillicToSkeleton));
+// These are built on first use, because the app imports this module at start-up.
+let stemIndex: HamzaStemIndex | undefined;
+let wordSkeletons: Set<string> | undefined;
 const HOMOGRAPH_SKELETONS = new Set(hamzaHomographs.map(convertCyrillicToSkeleton));
 
 function findAdjacentWords(before: string, after: string): AdjacentWords {
@@ -29,7 +30,9 @@ function findAdjacentWords(before: string, after: string): AdjacentWords {
 }
 
 function hasFrontReading(skeleton: string): boolean {
-  return WORD_SKELETONS.has(skeleton) || hasHamzaStem(skeleton, STEM_INDEX);
+  stemIndex ??= createHamzaStemIndex(hamzaStems);
+  wordSkeletons ??= new Set(hamzaWords.map(convertCyrillicToSkeleton));
+  return wordSkeletons.has(skeleton) || hasHamzaStem(skeleton, stemIndex);
 }
 
 /** Adds a hamza where the adjacent words require one or, if they do not decide, `isFront` holds. */
