@@ -1,5 +1,6 @@
 import type { Tensor } from 'onnxruntime-node';
 import { createTensor } from '../../onnx/session';
+import { countElements } from '../../onnx/tensorLayout';
 import { CACHE_HEAD_COUNT, CACHE_TENSOR_COUNT, HEAD_WIDTH } from '../modelDimensions';
 
 /**
@@ -16,7 +17,7 @@ export class KeyValueCache {
   /** The tensors are views that are valid until the next call of `appendPosition`. */
   createInputs(): Record<string, Tensor> {
     const shape = [this.rowCount, CACHE_HEAD_COUNT, this.positionCount, HEAD_WIDTH];
-    const length = shape.reduce((product, size) => product * size);
+    const length = countElements(shape);
     return Object.fromEntries(
       Array.from({ length: CACHE_TENSOR_COUNT }, (_value, index) => [
         `cache${index}`,
